@@ -1,0 +1,59 @@
+const androidPreset = require("jest-expo/android/jest-preset");
+const iosPreset = require("jest-expo/ios/jest-preset");
+
+/** Prefixes of the packages that ship untranspiled source or ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@gluestack-ui",
+  "@legendapp",
+  "uniwind",
+  "fractional-indexing",
+  "nanoid",
+  "cookie",
+  "mime/",
+  "d3-",
+  "internmap",
+  "@noble",
+  "@placemarkio",
+];
+
+const sharedConfig = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/node_modules/)?(${TRANSFORMED_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+function createNativeProject(preset, displayName) {
+  const { watchPlugins, ...projectPreset } = preset;
+  return {
+    ...projectPreset,
+    ...sharedConfig,
+    displayName,
+    testMatch: ["<rootDir>/apps/mobile/**/*.test.ts", "<rootDir>/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/native-setup.ts"],
+  };
+}
+
+module.exports = {
+  globalSetup: "<rootDir>/test/support/global-setup.ts",
+  globalTeardown: "<rootDir>/test/support/global-teardown.ts",
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/apps/mobile/"],
+    },
+    createNativeProject(iosPreset, "ios"),
+    createNativeProject(androidPreset, "android"),
+  ],
+};
