@@ -1,0 +1,2 @@
+export * from "./numbering";
+export * from "./sort-key";

@@ -1,0 +1,4 @@
+export * from "./length-input";
+export * from "./length";
+export * from "./numbers";
+export * from "./pitch";
