@@ -28,3 +28,7 @@ export type LoginResponse = z.output<typeof loginResponseSchema>;
 
 export const refreshRequestSchema = z.object({ refreshToken: tokenSchema });
 export const refreshResponseSchema = z.object({ sessionToken: tokenSchema });
+
+/** `refreshToken` identifies the device's session when its session token is no longer stored. */
+export const logoutRequestSchema = refreshRequestSchema.partial();
+export type LogoutRequest = z.output<typeof logoutRequestSchema>;

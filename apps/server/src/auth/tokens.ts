@@ -1,0 +1,13 @@
+import { createHash, randomBytes } from "node:crypto";
+
+export function generateToken(): string {
+  return randomBytes(32).toString("base64url");
+}
+
+export function hashToken(token: string): string {
+  return createHash("sha256").update(token).digest("hex");
+}
+
+export function readBearerToken(authorizationHeader: string | undefined): string | undefined {
+  return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+}

@@ -1,0 +1,62 @@
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import { fastify, type FastifyInstance } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+
+import { requireSession } from "./auth/require-session";
+import { registerAuthRoutes } from "./auth/routes";
+import { registerHealthRoutes } from "./health/routes";
+import type { ServerContext } from "./http/context";
+import { sendErrorReply, sendNotFoundReply } from "./http/error-replies";
+import { buildLoggerOptions, type LoggerSetting } from "./http/logging";
+import { registerOpenApi } from "./http/openapi";
+import { registerRecordRoutes } from "./records/routes";
+import { registerSyncRoutes } from "./sync/routes";
+
+export interface ServerOptions extends ServerContext {
+  logger?: LoggerSetting;
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies?: string;
+}
+
+/** Routes that take larger bodies set their own limit. */
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+
+/** Returns a server that is not yet listening. A plugin registered on it applies to every route. */
+export async function buildServer({
+  logger = false,
+  trustedProxies = "loopback",
+  ...context
+}: ServerOptions): Promise<FastifyInstance> {
+  const server = fastify({
+    logger: buildLoggerOptions(logger),
+    trustProxy: trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    // The default, "error", would fail a whole push because of one item.
+    onProtoPoisoning: "remove",
+    onConstructorPoisoning: "ignore",
+    // Fastify's own 503 body has no `code`; serve the request and close the connection instead.
+    return503OnClosing: false,
+    frameworkErrors: sendErrorReply,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendErrorReply);
+  server.setNotFoundHandler(sendNotFoundReply);
+  server.addHook("onRequest", async (_request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+
+  await server.register(helmet);
+  await server.register(compress, { encodings: ["gzip"], requestEncodings: ["gzip", "identity"] });
+  await registerOpenApi(server);
+
+  await server.register(registerHealthRoutes, context);
+  await server.register(registerAuthRoutes, context);
+  await server.register(async (authenticatedScope) => {
+    requireSession(authenticatedScope, context.database);
+    await authenticatedScope.register(registerSyncRoutes, context);
+    await authenticatedScope.register(registerRecordRoutes, context);
+  });
+  return server;
+}

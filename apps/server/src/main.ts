@@ -1,0 +1,36 @@
+import { mkdir } from "node:fs/promises";
+
+import closeWithGrace from "close-with-grace";
+
+import { parseInput } from "./api-error";
+import { buildServer } from "./build-server";
+import { closeDatabase, openDatabase } from "./database/connection";
+import { migrateDatabase } from "./database/migrate";
+import { reportFailure } from "./report-failure";
+import { serverSettingsSchema } from "./settings";
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+async function startServer(): Promise<void> {
+  const settings = parseInput(serverSettingsSchema, process.env);
+  await mkdir(settings.MEDIA_DIRECTORY, { recursive: true });
+  const database = openDatabase(settings.DATABASE_URL);
+  await migrateDatabase(database);
+
+  const server = await buildServer({
+    database,
+    mediaDirectory: settings.MEDIA_DIRECTORY,
+    publicUrl: settings.PUBLIC_URL,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    logger: { level: settings.LOG_LEVEL },
+  });
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
+    if (err) server.log.fatal({ err }, "Shutting down after an uncaught error");
+    else server.log.info({ signal }, "Shutting down");
+    await server.close();
+    await closeDatabase(database);
+  });
+  await server.listen({ host: settings.HOST, port: settings.PORT });
+}
+
+startServer().catch(reportFailure);

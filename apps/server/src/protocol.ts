@@ -1,0 +1,12 @@
+// The protocol's rules, free of HTTP and SQL, so that they can run on another store.
+export * from "./accounts/normalize-login";
+export * from "./api-error";
+export * from "./auth/auth-errors";
+export * from "./auth/tokens";
+export * from "./projects/membership";
+export * from "./records/scope";
+export * from "./sync/cursor";
+export * from "./sync/decide-push";
+export * from "./sync/page-size";
+export * from "./sync/parse-push";
+export * from "./sync/push-state";

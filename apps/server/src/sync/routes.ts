@@ -1,0 +1,50 @@
+import {
+  MAX_PUSH_BYTES,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from "@rodbook/domain";
+import type { FastifyReply } from "fastify";
+
+import type { RoutePlugin } from "../http/context";
+import { ERROR_RESPONSES } from "../http/error-replies";
+import { parsePushBody } from "./parse-push";
+import { pullPageJson } from "./pull";
+import { pushItems } from "./push";
+
+export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
+  server.post(
+    "/sync/push",
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: "Write a batch of records; each item gets its own result",
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema, ...ERROR_RESPONSES },
+      },
+      // `parsePushBody` validates item by item, so that one bad item cannot fail the batch.
+      validatorCompiler: () => () => true,
+    },
+    async ({ user, body }) => ({
+      results: await pushItems(database, user, parsePushBody(body)),
+      serverTime: new Date().toISOString(),
+    }),
+  );
+
+  server.get(
+    "/sync/pull",
+    {
+      schema: {
+        summary: "Read the records that changed after a cursor",
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema, ...ERROR_RESPONSES },
+      },
+    },
+    async ({ user, query }, reply) => {
+      const pageJson = await pullPageJson(database, user, query);
+      // Fastify sends a JSON string as it is; the cast lifts the response schema's object type.
+      return (reply as FastifyReply).type("application/json").send(pageJson);
+    },
+  );
+};
