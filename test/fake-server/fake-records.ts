@@ -1,0 +1,154 @@
+import {
+  MAX_PULL_RECORD_COUNT,
+  type PullResponse,
+  type PushResult,
+  type RecordPayload,
+  type RecordVersion,
+  type SyncRecord,
+} from "@rodbook/domain";
+import {
+  ApiError,
+  buildMemberRecord,
+  decidePush,
+  formatCursor,
+  getGrantedRole,
+  getRecordScope,
+  indexItemStatuses,
+  isRecordVisible,
+  MAX_RECORD_LIST_BYTES,
+  parseCursor,
+  parsePushBody,
+  RECORD_ENVELOPE_BYTES,
+  type Assignment,
+  type ReferenceTarget,
+  type Role,
+  type UserAccess,
+} from "@rodbook/server/protocol";
+
+import type { TestUser } from "../support/server/test-user";
+
+interface StoredRecord extends SyncRecord {
+  sequence: number;
+  authorId: string;
+}
+
+interface StoredVersion extends RecordVersion {
+  entity: string;
+  userId: string;
+  itemId: string;
+}
+
+/** A record of an unknown entity that names no project is private to its author. */
+function isVisible(access: UserAccess, record: StoredRecord): boolean {
+  const { projectId, ownerId } = getRecordScope(record);
+  return projectId || ownerId ? isRecordVisible(access, record) : record.authorId === access.userId;
+}
+
+/** Records and their history, in memory. The push rules are the real server's. */
+export class FakeRecords {
+  /** Iterates in sequence order. */
+  private readonly recordsById = new Map<string, StoredRecord>();
+  private readonly reservationsById = new Map<string, ReferenceTarget>();
+  private readonly versions: StoredVersion[] = [];
+  private lastSequence = 0;
+
+  getRecord(id: string): RecordPayload | undefined {
+    return this.recordsById.get(id)?.payload;
+  }
+
+  listRecords(entity: string): RecordPayload[] {
+    return [...this.recordsById.values()]
+      .filter((record) => record.entity === entity)
+      .map((record) => record.payload);
+  }
+
+  putRecord(authorId: string, { entity, payload }: SyncRecord): void {
+    this.lastSequence += 1;
+    this.recordsById.delete(payload.id);
+    this.recordsById.set(payload.id, { entity, payload, authorId, sequence: this.lastSequence });
+  }
+
+  setAssignment(assignment: Assignment, isAssigned: boolean): void {
+    const membership = this.listRecords("projectMember").find(
+      ({ projectId, userId }) => projectId === assignment.projectId && userId === assignment.userId,
+    );
+    const wasAssigned = membership !== undefined && !membership.deleted;
+    if (wasAssigned === isAssigned) return;
+
+    this.putRecord(assignment.userId, buildMemberRecord(assignment, isAssigned, membership));
+    if (!isAssigned) return;
+    for (const record of [...this.recordsById.values()]) {
+      const { projectId, isPrivate } = getRecordScope(record);
+      if (projectId === assignment.projectId && !isPrivate) this.putRecord(record.authorId, record);
+    }
+  }
+
+  pushItems(user: TestUser, body: unknown): PushResult[] {
+    const state = {
+      ...this.getUserAccess(user.id),
+      ...indexItemStatuses(this.versions.filter(({ userId }) => userId === user.id)),
+      recordsById: new Map<string, SyncRecord>(this.recordsById),
+      reservationsById: this.reservationsById,
+      nowMs: Date.now(),
+    };
+    const { results, writes } = decidePush(state, parsePushBody(body));
+    const receivedAt = new Date().toISOString();
+    for (const { record, action, version } of writes) {
+      if (action !== "none") this.putRecord(user.id, record);
+      this.versions.push({ ...record, ...version, userName: user.name, receivedAt });
+    }
+    return results;
+  }
+
+  pullPage(
+    userId: string,
+    { since, limit }: { since?: string; limit: number },
+  ): Omit<PullResponse, "serverTime"> {
+    const access = this.getUserAccess(userId);
+    const records: SyncRecord[] = [];
+    let cursorSequence = parseCursor(since, this.lastSequence);
+    let totalBytes = 0;
+    for (const record of this.recordsById.values()) {
+      if (record.sequence <= cursorSequence || !isVisible(access, record)) continue;
+      totalBytes += Buffer.byteLength(JSON.stringify(record.payload)) + RECORD_ENVELOPE_BYTES;
+      const isFull =
+        records.length === Math.min(limit, MAX_PULL_RECORD_COUNT) ||
+        totalBytes > MAX_RECORD_LIST_BYTES;
+      if (isFull) return { records, cursor: formatCursor(cursorSequence), hasMore: true };
+      records.push({ entity: record.entity, payload: record.payload });
+      cursorSequence = record.sequence;
+    }
+    return { records, cursor: formatCursor(this.lastSequence), hasMore: false };
+  }
+
+  listVersions(userId: string, recordId: string): RecordVersion[] {
+    const access = this.getUserAccess(userId);
+    const record = this.recordsById.get(recordId);
+    const versions = this.versions.filter(
+      (version) => version.payload.id === recordId && isRecordVisible(access, version),
+    );
+    if (versions.length === 0 && !(record && isVisible(access, record))) {
+      throw new ApiError(404, "not_found", `No record has the id ${recordId}`);
+    }
+    return versions
+      .map(({ payload, userName, receivedAt, status }) => ({
+        payload,
+        userName,
+        receivedAt,
+        status,
+      }))
+      .reverse();
+  }
+
+  private getUserAccess(userId: string): UserAccess {
+    const rolesByProjectId = new Map<string, Role>();
+    for (const record of this.recordsById.values()) {
+      if (record.entity !== "project" && record.entity !== "projectMember") continue;
+      const { projectId, ownerId } = getRecordScope(record);
+      if (projectId && ownerId === userId) {
+        rolesByProjectId.set(projectId, getGrantedRole(record.entity, record.payload.deleted));
+      }
+    }
+    return { userId, rolesByProjectId };
+  }
+}
