@@ -12,6 +12,7 @@ import {
   notesSchema,
   pitchPctSchema,
   projectRecordSchema,
+  shortTextSchema,
   sortKeySchema,
   timestampSchema,
 } from "./fields";
@@ -47,6 +48,8 @@ export const boreLogSchema = projectRecordSchema.extend({
   rig: freeTextSchema,
   operatorName: freeTextSchema,
   locatorName: freeTextSchema,
+  /** Orders the bores of one date. */
+  createdAt: makeOptional(timestampSchema),
 });
 export type BoreLog = z.output<typeof boreLogSchema>;
 
@@ -61,6 +64,8 @@ export const rodSchema = projectRecordSchema.extend({
   /** Negative is left of the bore's `offsetReference`, facing the exit. */
   offsetIn: makeOptional(z.number().min(-MAX_LENGTH_IN).max(MAX_LENGTH_IN)),
   groundType: makeOptional(z.enum(GROUND_TYPES)),
+  /** A random tag of the installation that logged the rod. */
+  deviceId: makeOptional(shortTextSchema),
 });
 export type Rod = z.output<typeof rodSchema>;
 /** A rod with its 1-based rank among the live rods of its bore. */

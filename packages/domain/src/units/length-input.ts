@@ -12,8 +12,12 @@ import { formatNumberInput, parseNumber, roundTo, type ParseResult } from "./num
 
 const MAX_INCHES_PART = 11.99;
 
-/** A typed length. `primary` is in the project's unit, or feet for `ft_in`, which alone uses `inches`. */
+/**
+ * A typed length. It carries its unit, so that a draft is not misread after the project's unit
+ * changes. For `ft_in`, `primary` is the feet; no other unit uses `inches`.
+ */
 export interface LengthInput {
+  unit: DepthUnit;
   primary: string;
   inches: string;
 }
@@ -62,28 +66,31 @@ function parseDecimalLength(text: string, unit: DecimalUnit): ParseResult<number
   return { ok: true, value: convertToInches(result.value, unit) };
 }
 
+export function describeLengthRange({ label, minIn, maxIn }: LengthRange, unit: DepthUnit): string {
+  return `${label} must be between ${formatLength(minIn, unit)} and ${formatLength(maxIn, unit)}.`;
+}
+
 /** Parses `input` to inches within `range`. A blank input is null. */
 export function parseLengthInput(
   input: LengthInput,
-  unit: DepthUnit,
   range: LengthRange,
 ): ParseResult<number | null> {
+  const { unit } = input;
   const result =
     unit === "ft_in" ? parseFeetAndInches(input) : parseDecimalLength(input.primary, unit);
   if (!result.ok || result.value === null) return result;
 
   if (result.value < range.minIn || result.value > range.maxIn) {
-    const bounds = `${formatLength(range.minIn, unit)} and ${formatLength(range.maxIn, unit)}`;
-    return { ok: false, message: `${range.label} must be between ${bounds}.` };
+    return { ok: false, message: describeLengthRange(range, unit) };
   }
   return result;
 }
 
 /** Formats `lengthIn` as the initial text of a length field. The text is rounded to 2 decimals. */
 export function formatLengthInput(lengthIn: number | null, unit: DepthUnit): LengthInput {
-  if (lengthIn === null) return { primary: "", inches: "" };
+  if (lengthIn === null) return { unit, primary: "", inches: "" };
   if (unit !== "ft_in")
-    return { primary: formatNumberInput(convertFromInches(lengthIn, unit)), inches: "" };
+    return { unit, primary: formatNumberInput(convertFromInches(lengthIn, unit)), inches: "" };
   const { feet, inches } = splitFeetAndInches(lengthIn);
-  return { primary: String(feet), inches: String(inches) };
+  return { unit, primary: String(feet), inches: String(inches) };
 }

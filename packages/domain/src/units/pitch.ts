@@ -1,6 +1,8 @@
 import { MAX_PITCH_PCT } from "../limits";
 import { formatNumber, NO_VALUE, parseNumber, roundTo, type ParseResult } from "./numbers";
 
+export const PITCH_RANGE_MESSAGE = `Pitch must be between −${MAX_PITCH_PCT}% and +${MAX_PITCH_PCT}%.`;
+
 /** Formats with an explicit sign and no percent sign: `+2`, `−4.5`, `0`; null is a dash. */
 export function formatPitch(pitchPct: number | null): string {
   if (pitchPct === null) return NO_VALUE;
@@ -11,8 +13,7 @@ export function formatPitch(pitchPct: number | null): string {
 export function parsePitch(text: string): ParseResult<number | null> {
   const result = parseNumber(text.trim().replace(/(\d)\s?%$/, "$1"));
   if (result.ok && result.value !== null && Math.abs(result.value) > MAX_PITCH_PCT) {
-    const bounds = `${formatPitch(-MAX_PITCH_PCT)}% and ${formatPitch(MAX_PITCH_PCT)}%`;
-    return { ok: false, message: `Pitch must be between ${bounds}.` };
+    return { ok: false, message: PITCH_RANGE_MESSAGE };
   }
   return result;
 }

@@ -35,7 +35,7 @@ describe("parseLengthInput", () => {
     ["ft", "2,5", "", 30],
     ["m", "30.48", "", 1200],
   ])("reads %s input %j %j as %p in", (unit, primary, inches, expectedLengthIn) => {
-    expect(parseLengthInput({ primary, inches }, unit, DEPTH_RANGE)).toEqual({
+    expect(parseLengthInput({ unit, primary, inches }, DEPTH_RANGE)).toEqual({
       ok: true,
       value: expectedLengthIn,
     });
@@ -49,17 +49,19 @@ describe("parseLengthInput", () => {
     ["ft", "-1", "", "Depth must be between 0 ft and 100 ft."],
     ["m", "30.49", "", "Depth must be between 0 m and 30.48 m."],
   ])("rejects %s input %j %j", (unit, primary, inches, expectedMessage) => {
-    expect(parseLengthInput({ primary, inches }, unit, DEPTH_RANGE)).toEqual({
+    expect(parseLengthInput({ unit, primary, inches }, DEPTH_RANGE)).toEqual({
       ok: false,
       message: expectedMessage,
     });
   });
 
   test("rejects the suffix of another unit", () => {
-    expect(parseLengthInput({ primary: "4 ft", inches: "" }, "m", DEPTH_RANGE).ok).toBe(false);
+    expect(parseLengthInput({ unit: "m", primary: "4 ft", inches: "" }, DEPTH_RANGE).ok).toBe(
+      false,
+    );
   });
 });
 
 test("formatLengthInput omits the thousands separator, which would be ambiguous", () => {
-  expect(formatLengthInput(1200, "in")).toEqual({ primary: "1200", inches: "" });
+  expect(formatLengthInput(1200, "in")).toEqual({ unit: "in", primary: "1200", inches: "" });
 });

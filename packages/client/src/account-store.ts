@@ -1,0 +1,59 @@
+import type { ClientServices } from "./client-services";
+import { RecordStore } from "./records/record-store";
+import { RecordTable } from "./records/record-table";
+import { KeyValueTable } from "./storage/key-value-table";
+import { LocalDatabase } from "./storage/local-database";
+import { ACCOUNT_MIGRATIONS } from "./storage/migrations";
+import { Outbox } from "./sync/outbox";
+import { ServerClock } from "./sync/server-clock";
+
+const RANDOM_TAG_LENGTH = 8;
+
+/** One user's database on this device. */
+export interface AccountStore {
+  userId: string;
+  /** A random tag that distinguishes this database from the user's other devices. */
+  deviceId: string;
+  database: LocalDatabase;
+  records: RecordStore;
+  recordTable: RecordTable;
+  outbox: Outbox;
+  drafts: KeyValueTable;
+  preferences: KeyValueTable;
+  syncState: KeyValueTable;
+  clock: ServerClock;
+  generateId(): string;
+}
+
+export function openAccountStore(services: ClientServices, userId: string): AccountStore {
+  const generateId = (): string => services.generateId();
+  const database = new LocalDatabase(
+    services.openDatabase(`account-${userId}.db`),
+    ACCOUNT_MIGRATIONS,
+  );
+  const syncState = new KeyValueTable(database, "sync_state");
+  const clock = new ServerClock(syncState, () => services.getDeviceTimeMs());
+  const recordTable = new RecordTable(database);
+  const outbox = new Outbox(database, generateId());
+  outbox.requeueSendingItems();
+
+  let deviceId = syncState.getValue<string>("deviceId");
+  if (!deviceId) {
+    deviceId = generateId().slice(0, RANDOM_TAG_LENGTH);
+    syncState.setValue("deviceId", deviceId);
+  }
+
+  return {
+    userId,
+    deviceId,
+    database,
+    records: new RecordStore(database, recordTable, outbox, clock, userId),
+    recordTable,
+    outbox,
+    drafts: new KeyValueTable(database, "drafts"),
+    preferences: new KeyValueTable(database, "preferences"),
+    syncState,
+    clock,
+    generateId,
+  };
+}

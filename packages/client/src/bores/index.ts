@@ -1,0 +1,2 @@
+export * from "./bore-log-repository";
+export * from "./rod-repository";

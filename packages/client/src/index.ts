@@ -1,0 +1,12 @@
+export { openAccountStore, type AccountStore } from "./account-store";
+export * from "./api/api-error";
+export * from "./client-services";
+export * from "./emitter";
+export * from "./records/record-errors";
+export type { RecordChanges } from "./records/record-store";
+export type { Account } from "./session/account";
+export * from "./session/session-manager";
+export * from "./storage/sql-connection";
+export * from "./storage/storage-errors";
+export * from "./sync/failed-change-repository";
+export type { SyncProblem, SyncStatus } from "./sync/sync-status";

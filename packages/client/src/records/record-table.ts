@@ -1,0 +1,45 @@
+import { getParentId, getProjectId, type RecordPayload, type SyncRecord } from "@rodbook/domain";
+
+import type { LocalDatabase } from "../storage/local-database";
+
+/** Raw access to the `records` table. It neither validates nor queues what it writes. */
+export class RecordTable {
+  constructor(private readonly database: LocalDatabase) {}
+
+  getPayload(entity: string, id: string): RecordPayload | null {
+    const row = this.database.selectRow<{ payload: string }>(
+      "SELECT payload FROM records WHERE id = ? AND entity = ?",
+      [id, entity],
+    );
+    return row ? JSON.parse(row.payload) : null;
+  }
+
+  putRecord(record: SyncRecord): void {
+    const { entity, payload } = record;
+    this.database.runStatement(
+      `INSERT INTO records (id, entity, project_id, parent_id, sort_key, updated_at, deleted, payload)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT (id) DO UPDATE SET
+         project_id = excluded.project_id, parent_id = excluded.parent_id,
+         sort_key = excluded.sort_key, updated_at = excluded.updated_at,
+         deleted = excluded.deleted, payload = excluded.payload`,
+      [
+        payload.id,
+        entity,
+        getProjectId(record),
+        getParentId(record),
+        typeof payload.sortKey === "string" ? payload.sortKey : null,
+        payload.updatedAt,
+        Number(payload.deleted),
+        JSON.stringify(payload),
+      ],
+    );
+    this.database.notifyChange(entity);
+  }
+
+  /** Removes the row of a record that the server never stored. */
+  removeRecord(entity: string, id: string): void {
+    this.database.runStatement("DELETE FROM records WHERE id = ?", [id]);
+    this.database.notifyChange(entity);
+  }
+}

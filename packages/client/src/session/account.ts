@@ -1,0 +1,38 @@
+import type { User } from "@rodbook/domain";
+
+import type { AccountStore } from "../account-store";
+import type { AuthorizedApi } from "../api/authorized-api";
+import type { ClientServices } from "../client-services";
+import { SyncEngine } from "../sync/sync-engine";
+import { startSyncTriggers } from "../sync/sync-triggers";
+
+/** A signed-in user's data and connection. Nothing in it can reach another user's. */
+export interface Account {
+  user: User;
+  store: AccountStore;
+  api: AuthorizedApi;
+  sync: SyncEngine;
+  /** Stops syncing and aborts the requests in flight. The stored data stays. */
+  close(): void;
+}
+
+export function openAccount(
+  services: ClientServices,
+  user: User,
+  store: AccountStore,
+  api: AuthorizedApi,
+): Account {
+  const sync = new SyncEngine(store, api, services.networkMonitor);
+  const stopSyncTriggers = startSyncTriggers(sync, store.outbox, services.networkMonitor);
+  return {
+    user,
+    store,
+    api,
+    sync,
+    close: () => {
+      stopSyncTriggers();
+      api.close();
+      sync.clearBackoff();
+    },
+  };
+}

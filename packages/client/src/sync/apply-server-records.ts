@@ -1,0 +1,20 @@
+import type { SyncRecord } from "@rodbook/domain";
+
+import type { AccountStore } from "../account-store";
+
+/** Stores the server's version of each record, unless an unsent local write is waiting for it. */
+export function applyServerRecords(store: AccountStore, records: readonly SyncRecord[]): void {
+  const { database, outbox, recordTable } = store;
+  database.runInTransaction(() => {
+    const pendingRecordIds = outbox.findPendingRecordIds(records.map(({ payload }) => payload.id));
+    for (const record of records) {
+      const { entity, payload } = record;
+      if (pendingRecordIds.has(payload.id)) outbox.setServerPayload(payload);
+      else recordTable.putRecord(record);
+
+      if (entity === "projectMember" && !payload.deleted) {
+        outbox.requeueForbiddenItems(String(payload.projectId));
+      }
+    }
+  });
+}

@@ -1,0 +1,156 @@
+import type { AccountStore } from "../account-store";
+import type { AuthorizedApi } from "../api/authorized-api";
+import type { NetworkMonitor } from "../client-services";
+import { Emitter } from "../emitter";
+import { computeBackoffMs } from "./backoff";
+import { Puller } from "./puller";
+import { Pusher } from "./pusher";
+import { classifySyncError, type SyncProblem, type SyncStatus } from "./sync-status";
+
+const LAST_SYNC_KEY = "lastSyncedAt";
+
+/**
+ * Runs one sync at a time for one user: push, then pull. `startSyncTriggers` decides when.
+ * Changes of `getStatus()` are notified under the topics `sync` and `outbox`.
+ */
+export class SyncEngine {
+  /** Emits after each run whose pull succeeded. */
+  readonly completions = new Emitter();
+  /** Emits the error of each failed push or pull. */
+  readonly failures = new Emitter<unknown>();
+
+  private readonly pusher: Pusher;
+  private readonly puller: Puller;
+  private activeRun: Promise<void> | null = null;
+  private isRunRequested = false;
+  private isForceRequested = false;
+  private isOnline = true;
+  private isSyncing = false;
+  private pushProblem: SyncProblem | null = null;
+  private pullProblem: SyncProblem | null = null;
+  private pushFailureCount = 0;
+  /** Non-null while pushes are backing off. Pulls continue meanwhile. */
+  private backoffTimer: ReturnType<typeof setTimeout> | null = null;
+
+  constructor(
+    private readonly store: AccountStore,
+    private readonly api: AuthorizedApi,
+    private readonly networkMonitor: NetworkMonitor,
+  ) {
+    this.pusher = new Pusher(store, api);
+    this.puller = new Puller(store, api);
+  }
+
+  getStatus(): SyncStatus {
+    return {
+      ...this.store.outbox.countItems(),
+      isOnline: this.isOnline,
+      isSyncing: this.isSyncing,
+      problem: this.pullProblem ?? this.pushProblem,
+      lastSyncedAt: this.store.syncState.getValue<string>(LAST_SYNC_KEY),
+    };
+  }
+
+  /**
+   * Syncs if the device is online. Resolves after a run that started no earlier than this call;
+   * a failure is reported through `getStatus()` and never rejects.
+   */
+  requestSync(): Promise<void> {
+    this.isRunRequested = true;
+    this.activeRun ??= this.runWhileRequested();
+    return this.activeRun;
+  }
+
+  /** Like `requestSync`, but clears the backoff and ignores the reported network state. */
+  syncNow(): Promise<void> {
+    this.isForceRequested = true;
+    return this.requestSync();
+  }
+
+  /** Queries the network, and syncs if the device reconnected or the server was out of reach. */
+  async checkConnection(): Promise<void> {
+    const hasReconnected = await this.refreshOnlineState();
+    if (hasReconnected || (this.pullProblem === "unreachable" && !this.activeRun))
+      await this.requestSync();
+  }
+
+  clearBackoff(): void {
+    if (this.backoffTimer) clearTimeout(this.backoffTimer);
+    this.backoffTimer = null;
+    this.pushFailureCount = 0;
+  }
+
+  private async runWhileRequested(): Promise<void> {
+    do {
+      await this.refreshOnlineState();
+      const isForced = this.isForceRequested;
+      this.isRunRequested = false;
+      this.isForceRequested = false;
+      if (isForced) this.clearBackoff();
+      if ((this.isOnline || isForced) && !this.api.isClosed()) await this.runSync();
+    } while (this.isRunRequested);
+    this.activeRun = null;
+  }
+
+  private async runSync(): Promise<void> {
+    this.setSyncing(true);
+    if (!this.backoffTimer) {
+      this.pushProblem = await this.runStep(() => this.pusher.pushItems());
+      if (this.pushProblem) this.startBackoff();
+      else this.clearBackoff();
+    }
+    this.pullProblem = await this.runStep(() => this.pullRecords());
+    this.setSyncing(false);
+  }
+
+  private async pullRecords(): Promise<void> {
+    const { clock, outbox, syncState } = this.store;
+    const { failedCount } = outbox.countItems();
+    await this.puller.pullRecords();
+
+    // A pull that succeeds after a failed one is a reconnection, even with no network event.
+    const hasReconnected = this.pullProblem !== null && this.backoffTimer !== null;
+    if (hasReconnected) this.clearBackoff();
+    const hasRequeuedItems = outbox.countItems().failedCount < failedCount;
+    if (hasReconnected || hasRequeuedItems) this.isRunRequested = true;
+
+    if (!this.pushProblem) syncState.setValue(LAST_SYNC_KEY, clock.getTimestamp());
+    this.completions.emit();
+  }
+
+  private async runStep(step: () => Promise<void>): Promise<SyncProblem | null> {
+    try {
+      await step();
+      return null;
+    } catch (error) {
+      if (!this.api.isClosed()) this.failures.emit(error);
+      return classifySyncError(error);
+    }
+  }
+
+  private startBackoff(): void {
+    if (this.api.isClosed()) return;
+    this.pushFailureCount += 1;
+    this.backoffTimer = setTimeout(() => {
+      this.backoffTimer = null;
+      void this.requestSync();
+    }, computeBackoffMs(this.pushFailureCount));
+  }
+
+  /** Returns whether the device went from offline to online. */
+  private async refreshOnlineState(): Promise<boolean> {
+    // If the query fails, an attempt is the only way to learn the state.
+    const isOnline = await this.networkMonitor.isConnected().catch(() => true);
+    if (isOnline === this.isOnline) return false;
+
+    this.isOnline = isOnline;
+    if (isOnline) this.clearBackoff();
+    this.store.database.notifyChange("sync");
+    return isOnline;
+  }
+
+  private setSyncing(isSyncing: boolean): void {
+    this.isSyncing = isSyncing;
+    this.store.database.notifyChange("sync");
+  }
+}
