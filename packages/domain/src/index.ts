@@ -1,5 +1,6 @@
 export * from "./api";
 export * from "./dates";
+export * from "./geometry";
 export * from "./labels";
 export * from "./limits";
 export * from "./marking-colors";
