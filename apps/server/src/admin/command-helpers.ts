@@ -1,0 +1,36 @@
+import { Option, type Command } from "commander";
+
+import { parseInput } from "../api-error";
+import { closeDatabase, openDatabase, type Database } from "../database/connection";
+import { migrateDatabase } from "../database/migrate";
+import { databaseSettingsSchema } from "../settings";
+
+export interface CommandOutput {
+  /** Printed with `--json`. */
+  data: unknown;
+  text: string;
+}
+
+export function createUserOption(): Option {
+  return new Option("--user <user>", "id, email or username").makeOptionMandatory();
+}
+
+export function createCompanyOption(): Option {
+  return new Option("--company <company>", "id or name").makeOptionMandatory();
+}
+
+/** Returns a commander action that runs `operation` on the migrated database and prints its output. */
+export function createAction<Options>(
+  operation: (database: Database, options: Options) => Promise<CommandOutput>,
+): (options: Options, command: Command) => Promise<void> {
+  return async (options, command) => {
+    const database = openDatabase(parseInput(databaseSettingsSchema, process.env).DATABASE_URL);
+    try {
+      await migrateDatabase(database);
+      const { data, text } = await operation(database, options);
+      console.log(command.optsWithGlobals().json ? JSON.stringify(data) : text);
+    } finally {
+      await closeDatabase(database);
+    }
+  };
+}
