@@ -17,24 +17,24 @@ export interface ServerOptions extends ServerContext {
   logger?: LoggerSetting;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string;
+  /** Each registers a plugin, whose hooks then run first for every route and error reply. */
+  plugins?: ((server: FastifyInstance) => unknown)[];
 }
 
 /** Routes that take larger bodies set their own limit. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 
-/** Returns a server that is not yet listening. A plugin registered on it applies to every route. */
+/** Returns a server that is not yet listening. */
 export async function buildServer({
   logger = false,
   trustedProxies = "loopback",
+  plugins = [],
   ...context
 }: ServerOptions): Promise<FastifyInstance> {
   const server = fastify({
     logger: buildLoggerOptions(logger),
     trustProxy: trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
-    // The default, "error", would fail a whole push because of one item.
-    onProtoPoisoning: "remove",
-    onConstructorPoisoning: "ignore",
     // Fastify's own 503 body has no `code`; serve the request and close the connection instead.
     return503OnClosing: false,
     frameworkErrors: sendErrorReply,
@@ -46,7 +46,12 @@ export async function buildServer({
   server.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");
   });
+  // `close` ends idle connections once, and would wait for one that becomes idle afterwards.
+  server.addHook("onResponse", async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
 
+  for (const registerPlugin of plugins) await registerPlugin(server);
   await server.register(helmet);
   await server.register(compress, { encodings: ["gzip"], requestEncodings: ["gzip", "identity"] });
   await registerOpenApi(server);

@@ -60,15 +60,15 @@ function limitClockLead(
 /** Applies the access, validity and conflict rules to one record. It does not change `state`. */
 export function evaluateCandidate(
   state: PushState,
-  { entity, record, isSchemaValid }: Candidate,
+  { entity, record, issue }: Candidate,
 ): Evaluation {
   const stored = state.recordsById.get(record.payload.id);
   // Access comes first: the later errors depend on stored values.
   const error =
     findStoredAccessError(state, stored) ??
-    (isSchemaValid
-      ? null
-      : toItemError(findRecordIssue(entity, record.payload, stored?.payload))) ??
+    toItemError(
+      issue && stored ? findRecordIssue(entity, record.payload, stored.payload) : issue,
+    ) ??
     findFixedFieldError(record, stored);
   if (error) return rejectItem(error);
 

@@ -8,6 +8,7 @@ import {
   pushItemSchema,
   type Entity,
   type PushItem,
+  type RecordIssue,
   type RecordPayload,
 } from "@rodbook/domain";
 import { z } from "zod";
@@ -22,8 +23,8 @@ import { findSizeError } from "./record-rules";
 export interface Candidate {
   entity: Entity;
   record: SerializedRecord;
-  /** If false, it may still be valid beside the stored record; see `findRecordIssue`. */
-  isSchemaValid: boolean;
+  /** The first schema violation, found without the stored record. */
+  issue: RecordIssue | null;
 }
 
 export interface ParsedItem {
@@ -84,7 +85,7 @@ function parseContent(item: unknown): ParsedItem["content"] {
   if (mayNeedCleaning(record.payloadJson)) {
     record = serializeRecord({ entity, payload: cleanJsonValue(record.payload) as RecordPayload });
   }
-  return { entity, record, isSchemaValid: findRecordIssue(entity, record.payload) === null };
+  return { entity, record, issue: findRecordIssue(entity, record.payload) };
 }
 
 function parseItem(item: unknown): ParsedItem {

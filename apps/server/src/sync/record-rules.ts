@@ -13,7 +13,7 @@ import { serializeRecord, type SerializedRecord } from "../records/record-write"
 import { getRecordScope } from "../records/scope";
 import { createFieldError, type ItemError } from "./item-errors";
 
-/** These never change in any entity whose schema has them, except as `SET_ONCE_FIELDS` allows. */
+/** Apply to each entity whose schema has them; see also `SET_ONCE_FIELDS` and `listImmutableFields`. */
 const IMMUTABLE_FIELDS = [
   "ownerId",
   "userId",
@@ -62,8 +62,12 @@ function findRemoteKeyError(record: SyncRecord): ItemError | null {
 }
 
 function listImmutableFields({ entity, payload }: SyncRecord): string[] {
-  if (entity !== "signOff") return IMMUTABLE_FIELDS_BY_ENTITY.get(entity) ?? [];
-  return Object.keys(payload).filter((field) => field !== "updatedAt" && field !== "deleted");
+  if (entity === "signOff") {
+    return Object.keys(payload).filter((field) => field !== "updatedAt" && field !== "deleted");
+  }
+  // A time entry can move between projects.
+  if (entity === "timeEntry") return ["userId"];
+  return IMMUTABLE_FIELDS_BY_ENTITY.get(entity) ?? [];
 }
 
 function findImmutableFieldError(

@@ -12,8 +12,11 @@ import { ERROR_RESPONSES } from "../http/error-replies";
 import { parsePushBody } from "./parse-push";
 import { pullPageJson } from "./pull";
 import { pushItems } from "./push";
+import { registerPushBodyParser } from "./push-body-parser";
 
 export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
+  registerPushBodyParser(server);
+
   server.post(
     "/sync/push",
     {
