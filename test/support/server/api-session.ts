@@ -1,0 +1,95 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  loginResponseSchema,
+  pullResponseSchema,
+  pushResponseSchema,
+  recordVersionsResponseSchema,
+  type SyncRecord,
+} from "@rodbook/domain";
+
+import type { TestUser } from "./test-user";
+
+export interface RequestOptions {
+  token?: string;
+  /** A string or Buffer is sent as it is; any other value, as JSON. */
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+/** `route` is a method and a path, such as "GET /health". */
+export async function sendRequest(
+  serverUrl: string,
+  route: string,
+  { token, body, headers }: RequestOptions = {},
+) {
+  const [method, path] = route.split(" ");
+  const response = await fetch(serverUrl + path, {
+    method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { "content-type": "application/json" }),
+      ...headers,
+    },
+    body:
+      typeof body === "string" || Buffer.isBuffer(body) ? (body as BodyInit) : JSON.stringify(body),
+  });
+  const text = await response.text();
+  return {
+    status: response.status,
+    headers: response.headers,
+    text,
+    body: text ? JSON.parse(text) : undefined,
+  };
+}
+
+export function toItem({ entity, payload }: SyncRecord, id: string = randomUUID()) {
+  return { id, entity, recordId: payload.id, op: payload.deleted ? "delete" : "upsert", payload };
+}
+
+/** Signs `user` in over HTTP. The session checks each successful reply against the contract. */
+export async function openApiSession(serverUrl: string, user: TestUser) {
+  const login = await sendRequest(serverUrl, "POST /auth/login", {
+    body: { login: user.username, password: user.password },
+  });
+  const { sessionToken, refreshToken } = loginResponseSchema.parse(login.body);
+
+  function send(route: string, options?: RequestOptions) {
+    return sendRequest(serverUrl, route, { token: sessionToken, ...options });
+  }
+
+  async function fetchBody(route: string, body?: unknown): Promise<unknown> {
+    const reply = await send(route, { body });
+    if (reply.status !== 200) throw new Error(`${route} returned ${reply.status}: ${reply.text}`);
+    return reply.body;
+  }
+
+  async function pushItems(items: unknown[]) {
+    return pushResponseSchema.parse(await fetchBody("POST /sync/push", { items })).results;
+  }
+
+  async function pullPage(query: { since?: string; limit?: string } = {}) {
+    return pullResponseSchema.parse(
+      await fetchBody(`GET /sync/pull?${new URLSearchParams(query)}`),
+    );
+  }
+
+  return {
+    ...user,
+    sessionToken,
+    refreshToken,
+    sendRequest: send,
+    pushItems,
+    pullPage,
+    pushRecords: (...records: SyncRecord[]) => pushItems(records.map((record) => toItem(record))),
+    pushRecord: async (record: SyncRecord) => (await pushItems([toItem(record)]))[0],
+    /** Returns the payload that a first pull holds for the id of `record`. */
+    pullPayload: async (record: SyncRecord) =>
+      (await pullPage()).records.find(({ payload }) => payload.id === record.payload.id)?.payload,
+    listVersions: async ({ payload }: SyncRecord) =>
+      recordVersionsResponseSchema.parse(await fetchBody(`GET /records/${payload.id}/versions`))
+        .versions,
+  };
+}
+
+export type ApiSession = Awaited<ReturnType<typeof openApiSession>>;
