@@ -1,6 +1,7 @@
 export * from "./api";
 export * from "./dates";
 export * from "./geometry";
+export * from "./hours";
 export * from "./labels";
 export * from "./limits";
 export * from "./marking-colors";

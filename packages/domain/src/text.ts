@@ -1,9 +1,9 @@
-// With the `u` flag, the surrogate range matches unpaired surrogates only.
-const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+// A surrogate pair matches first, so the second alternative sees unpaired surrogates only.
+const PAIR_OR_INVALID_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Removes NUL characters and unpaired surrogates, which PostgreSQL's `jsonb` cannot store. */
 export function cleanText(text: string): string {
-  return text.replace(UNPAIRED_SURROGATE_PATTERN, "").replaceAll("\0", "");
+  return text.replace(PAIR_OR_INVALID_PATTERN, "$1");
 }
 
 /** Returns `text` in lower case, without diacritics and with single spaces, for comparison. */
