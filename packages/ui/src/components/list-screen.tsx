@@ -1,0 +1,48 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Card } from "./card";
+
+interface ListScreenProps<Item> {
+  items: readonly Item[];
+  /** Returns the content of an item's card. */
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** A page that is one virtualized list of cards. */
+export function ListScreen<Item extends { id: string }>({
+  items,
+  renderItem,
+  header,
+  emptyState,
+}: ListScreenProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <LegendList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => (
+        <View className="px-4 pb-3">
+          <Card>{renderItem(item)}</Card>
+        </View>
+      )}
+      // LegendList renders an unchanged item again only when extraData changes.
+      extraData={renderItem}
+      recycleItems={false}
+      estimatedItemSize={88}
+      ListHeaderComponent={
+        <View className={header ? "gap-3 px-4 pt-1 pb-3" : "pt-1"}>{header}</View>
+      }
+      ListEmptyComponent={emptyState}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
+      contentInsetAdjustmentBehavior="automatic"
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { createModal } from "@gluestack-ui/core/modal/creator";
+import type { ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button, IconButton } from "./button";
+import { Text } from "./text";
+
+const Modal = createModal({
+  Root: View,
+  Backdrop: Pressable,
+  Content: View,
+  Body: ScrollView,
+  CloseButton: Pressable,
+  Footer: View,
+  Header: View,
+});
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. `children` render through a portal, one update
+ * late, so keep the state of a text input in a component inside the sheet.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal isOpen onClose={onClose} className="size-full">
+      <Modal.Backdrop aria-hidden className="absolute inset-0 bg-black/60" />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + 16 }]}
+      >
+        <Animated.View entering={FadeInDown.duration(160)} style={styles.panel}>
+          <Modal.Content
+            aria-label={title}
+            className="shrink rounded-t-3xl bg-background outline-none"
+          >
+            <View className="flex-row items-center gap-2 pt-3 pr-2 pl-5">
+              <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="muted-foreground" onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <View className="gap-3 px-4 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+                {children}
+              </View>
+            </ScrollView>
+          </Modal.Content>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  /** Called on cancel, and before `onConfirm`. */
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
+  function handleConfirm(): void {
+    onClose();
+    onConfirm();
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text className="px-1 pb-1">{message}</Text>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? "destructive" : "primary"}
+        onPress={handleConfirm}
+      />
+      <Button label="Cancel" variant="card" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  panel: { flexShrink: 1 },
+});
