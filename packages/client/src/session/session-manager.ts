@@ -64,14 +64,14 @@ export class SessionManager {
   }
 
   /** Rejects with an `ApiError` if the server refuses the credentials or cannot be reached. */
-  async signIn(login: string, password: string): Promise<void> {
+  async signIn(login: string, password: string): Promise<Account> {
     const { user, ...tokens } = await this.httpClient.sendRequest(
       { method: "POST", path: "/auth/login", body: { login, password } },
       loginResponseSchema,
     );
     await this.getSessionStorage().writeTokens(user.id, tokens);
     this.getSessionStorage().setUser(user);
-    this.openSession(user, tokens);
+    return this.openSession(user, tokens);
   }
 
   /** Removes the tokens. The user's data, unsent work included, stays for their next sign-in. */
@@ -108,7 +108,7 @@ export class SessionManager {
     else this.setState({ status: "signedOut" });
   }
 
-  private openSession(user: User, tokens: Tokens | null): void {
+  private openSession(user: User, tokens: Tokens | null): Account {
     const store = this.storesByUserId.get(user.id) ?? openAccountStore(this.services, user.id);
     this.storesByUserId.set(user.id, store);
     this.closeSession();
@@ -128,6 +128,7 @@ export class SessionManager {
     });
     const account = openAccount(this.services, user, store, api);
     this.setState({ status: tokens ? "signedIn" : "expired", account });
+    return account;
   }
 
   private async handleRefusal(account: Account, refusal: SessionRefusal): Promise<void> {

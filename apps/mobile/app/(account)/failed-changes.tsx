@@ -1,0 +1,1 @@
+export { FailedChangesScreen as default } from "../../src/features/sync/failed-changes-screen";

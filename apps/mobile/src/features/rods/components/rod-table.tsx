@@ -1,0 +1,55 @@
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import type { DepthUnit, NumberedRod } from "@rodbook/domain";
+import { Card } from "@rodbook/ui";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+
+import type { KeypadStore } from "../keypad-store";
+import { useKeypadState } from "../use-keypad-store";
+import { DenseText } from "./dense-text";
+import { ROD_ROW_HEIGHT, RodRow, RodTableHeader } from "./rod-row";
+
+interface RodTableProps {
+  rods: readonly NumberedRod[];
+  unit: DepthUnit;
+  isWritable: boolean;
+  keypadStore: KeypadStore;
+}
+
+export function RodTable({ rods, unit, isWritable, keypadStore }: RodTableProps): ReactNode {
+  const listRef = useRef<LegendListRef>(null);
+  const [tableHeight, setTableHeight] = useState(0);
+  const selectedRodId = useKeypadState(keypadStore, (state) => state.selection?.rodId);
+  const selectedIndex = rods.findIndex((rod) => rod.id === selectedRodId);
+  const lastRodId = rods.at(-1)?.id;
+
+  // Keeps the row that the keypad works on in view, also when the keypad changes the height.
+  useEffect(() => {
+    if (selectedIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+    else if (lastRodId) void listRef.current?.scrollToEnd();
+  }, [selectedIndex, lastRodId, tableHeight]);
+
+  return (
+    <Card className="flex-1" onLayout={(event) => setTableHeight(event.nativeEvent.layout.height)}>
+      <RodTableHeader />
+      <LegendList
+        ref={listRef}
+        data={rods}
+        keyExtractor={(rod) => rod.id}
+        renderItem={({ item }) => (
+          <RodRow rod={item} unit={unit} isWritable={isWritable} keypadStore={keypadStore} />
+        )}
+        extraData={isWritable}
+        getFixedItemSize={() => ROD_ROW_HEIGHT}
+        recycleItems={false}
+        initialScrollAtEnd
+        style={{ flex: 1 }}
+        ListEmptyComponent={
+          <DenseText color="muted-foreground" className="border-t border-border p-4 text-center">
+            {isWritable ? "No rods yet. Type the first reading, then tap Add rod." : "No rods."}
+          </DenseText>
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { RodRepository } from "@rodbook/client/bores";
+import { useRef, useState } from "react";
+
+import { useRepository } from "../../state/account-context";
+import { useServices } from "../../state/app-context";
+import { useLocalWrite } from "../../state/use-local-write";
+import type { KeypadState, KeypadStore, RodSelection } from "./keypad-store";
+import { BLANK_READING, isBlankInput, parseReadingInput, type Reading } from "./reading-input";
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+interface ReadingSubmission {
+  submitReading(): void;
+  /** Whether the user is being asked to confirm a rod with no reading. */
+  isConfirmingBlank: boolean;
+  saveBlankReading(): void;
+  closeBlankConfirmation(): void;
+}
+
+/** Validates the keypad's reading and saves it as a new, inserted or edited rod. */
+export function useSubmitReading(boreLogId: string, keypadStore: KeypadStore): ReadingSubmission {
+  const services = useServices();
+  const rodRepository = useRepository(RodRepository);
+  const runWrite = useLocalWrite();
+  const lastSaveRef = useRef<{ timeMs: number; state: KeypadState } | null>(null);
+  const [isConfirmingBlank, setIsConfirmingBlank] = useState(false);
+
+  function writeRod(selection: RodSelection | null, reading: Reading): void {
+    if (!selection) {
+      rodRepository.appendRod(boreLogId, reading);
+    } else if (selection.mode === "insert") {
+      rodRepository.insertRodBefore(selection.rodId, reading);
+    } else {
+      const { depthIn, pitchPct } = selection.originalReading;
+      rodRepository.updateRod(selection.rodId, {
+        depthIn: reading.depthIn === depthIn ? undefined : reading.depthIn,
+        pitchPct: reading.pitchPct === pitchPct ? undefined : reading.pitchPct,
+      });
+    }
+  }
+
+  function saveReading(reading: Reading): void {
+    const { selection } = keypadStore.getState();
+    const isSaved = runWrite(() => keypadStore.commitInput(() => writeRod(selection, reading)));
+    if (isSaved)
+      lastSaveRef.current = { timeMs: services.getDeviceTimeMs(), state: keypadStore.getState() };
+    services.playHaptic(isSaved ? "success" : "error");
+  }
+
+  function submitReading(): void {
+    const state = keypadStore.getState();
+    const lastSave = lastSaveRef.current;
+    const isDoubleTap =
+      lastSave?.state === state &&
+      Math.abs(services.getDeviceTimeMs() - lastSave.timeMs) < DOUBLE_TAP_INTERVAL_MS;
+    if (isDoubleTap) return;
+
+    const input = state.selection?.input ?? state.appendInput;
+    const result = parseReadingInput(input);
+    if ("error" in result) {
+      keypadStore.showError(result.error);
+      services.playHaptic("error");
+    } else if (isBlankInput(input) && state.selection?.mode !== "edit") {
+      setIsConfirmingBlank(true);
+    } else {
+      saveReading(result.reading);
+    }
+  }
+
+  return {
+    submitReading,
+    isConfirmingBlank,
+    saveBlankReading: () => saveReading(BLANK_READING),
+    closeBlankConfirmation: () => setIsConfirmingBlank(false),
+  };
+}

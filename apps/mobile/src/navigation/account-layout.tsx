@@ -1,0 +1,24 @@
+import { OverlayHost } from "@rodbook/ui";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { AccountProvider } from "../state/account-context";
+import { useSessionState } from "../state/app-context";
+import { useHeaderOptions } from "./use-header-options";
+
+/** Holds the tabs and the screens that cover them. */
+export function AccountLayout(): ReactNode {
+  const state = useSessionState();
+  const headerOptions = useHeaderOptions();
+  if (!("account" in state)) return null;
+
+  return (
+    <AccountProvider key={state.account.user.id} account={state.account}>
+      <OverlayHost>
+        <Stack screenOptions={headerOptions}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Back" }} />
+        </Stack>
+      </OverlayHost>
+    </AccountProvider>
+  );
+}

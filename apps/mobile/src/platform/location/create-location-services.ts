@@ -1,0 +1,5 @@
+import type { LocationServices } from "./location-services";
+
+export function createLocationServices(): LocationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoServices } from "./photo-services";
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,22 @@
+import { useQuery, type QueryKey } from "@tanstack/react-query";
+
+interface LocalQueryOptions<Data> {
+  queryKey: QueryKey;
+  /** The entities or tables that `readData` depends on. */
+  topics: readonly string[];
+  /** Reads SQLite synchronously. It must return null, not undefined, for no data. */
+  readData: () => Data;
+}
+
+/** Returns local data from the first render on, and reads it again when one of `topics` changes. */
+export function useLocalQuery<Data>({ queryKey, topics, readData }: LocalQueryOptions<Data>): Data {
+  const { data } = useQuery({
+    queryKey,
+    queryFn: readData,
+    initialData: readData,
+    meta: { topics },
+    staleTime: Infinity,
+    throwOnError: true,
+  });
+  return data as Data;
+}

@@ -1,0 +1,37 @@
+import { useShowToast } from "@rodbook/ui";
+
+import { describeWriteError } from "./describe-error";
+
+type RunWrite = (write: () => void) => boolean;
+
+/** Returns a function that runs a local write, tells the user if it fails, and returns its success. */
+export function useLocalWrite(): RunWrite {
+  const showToast = useShowToast();
+  return function runWrite(write) {
+    try {
+      write();
+      return true;
+    } catch (error) {
+      showToast({ message: describeWriteError(error) });
+      return false;
+    }
+  };
+}
+
+interface UndoableWrite {
+  write: () => void;
+  undo: () => void;
+  /** Says what `write` did, for example "Rod 2 deleted". */
+  message: string;
+}
+
+/** Like `useLocalWrite`, and offers Undo after a successful write. */
+export function useUndoableWrite(): (undoableWrite: UndoableWrite) => boolean {
+  const runWrite = useLocalWrite();
+  const showToast = useShowToast();
+  return function runUndoableWrite({ write, undo, message }) {
+    const isWritten = runWrite(write);
+    if (isWritten) showToast({ message, onUndo: () => runWrite(undo) });
+    return isWritten;
+  };
+}
