@@ -29,12 +29,31 @@ const sharedConfig = {
   ],
 };
 
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+const COMPILED_SOURCE_PATTERN =
+  "/(apps/mobile|packages/ui)/(?!.*(__tests__|node_modules)).*\\.tsx?$";
+
 function createNativeProject(preset, displayName) {
   const { watchPlugins, ...projectPreset } = preset;
+  const [transformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  // Tests run the code as the React Compiler emits it for the phone.
+  const sourceTransform = [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
   return {
     ...projectPreset,
     ...sharedConfig,
     displayName,
+    transform: {
+      [COMPILED_SOURCE_PATTERN]: sourceTransform,
+      ...preset.transform,
+      "\\.mjs$": "babel-jest",
+    },
+    // The React Native build of axios has no adapter that can reach the test server.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^axios$": require.resolve("axios"),
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     testMatch: ["<rootDir>/apps/mobile/**/*.test.ts", "<rootDir>/**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/test/support/native-setup.ts"],
   };
@@ -50,6 +69,7 @@ module.exports = {
       ...sharedConfig,
       displayName: "node",
       testEnvironment: "node",
+      transform: { "\\.m?[jt]sx?$": "babel-jest" },
       testMatch: ["<rootDir>/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "<rootDir>/apps/mobile/"],
     },

@@ -1,0 +1,55 @@
+import { gunzipSync, gzipSync } from "node:zlib";
+
+import type { PreviewPage } from "../../preview-page";
+import type { Scene } from "../scene";
+
+const OPEN_BORE = [/^Maple Street/, /^Bores/, /^HH-3 to HH-4/];
+
+/** Makes the server reject the next rod, by raising its depth past the limit on the way. */
+async function logRejectedRod(phone: PreviewPage): Promise<void> {
+  await phone.page.route("**/sync/push", (route) => {
+    const body = gunzipSync(route.request().postDataBuffer() ?? "").toString();
+    return route.continue({ postData: gzipSync(body.replace(/"depthIn":\d+/, '"depthIn":1201')) });
+  });
+  await phone.pressControls(...OPEN_BORE, "Same", "Add rod", /back$/, /^Settings tab/, "Review");
+}
+
+export default [
+  { name: "bore-list", prepareScreen: (phone) => phone.pressControls(/^Maple Street/, /^Bores/) },
+  {
+    name: "bore-rods",
+    prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "4", "Next", "6", "Next", "4"),
+  },
+  {
+    name: "bore-rods-error",
+    prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "4", "5", "6", "Add rod"),
+  },
+  {
+    name: "bore-rods-edit",
+    prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, /^Rod 11,/),
+  },
+  {
+    name: "bore-rods-note",
+    prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, /^Rod 11,/, "Note"),
+  },
+  {
+    name: "bore-rods-undo",
+    prepareScreen: async (phone) => {
+      await phone.pressDeviceControl("Airplane mode");
+      await phone.pressControls(...OPEN_BORE, /^Rod 11,/, "Delete", "Hide keypad");
+    },
+  },
+  {
+    name: "bore-new",
+    prepareScreen: async (phone) => {
+      await phone.pressDeviceControl("Airplane mode");
+      await phone.pressControls(/^Northgate/, "Add bore");
+    },
+  },
+  { name: "bore-details", prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "Details") },
+  {
+    name: "bore-details-form",
+    prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "Details", "Edit details"),
+  },
+  { name: "failed-changes", prepareScreen: logRejectedRod },
+] satisfies Scene[];

@@ -1,0 +1,3 @@
+import type { SeedContext } from "./seed-context";
+
+export function seedTimeEntries(context: SeedContext): void {}

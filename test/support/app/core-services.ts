@@ -1,0 +1,22 @@
+import { JsTabNavigator } from "@rodbook/dev/stand-ins/js-tab-navigator";
+import { createElement } from "react";
+import { TextInput } from "react-native";
+
+import type { TestDevice } from "../test-device";
+
+function TextDateTimeField({ label, value, onChange }) {
+  return createElement(TextInput, { "aria-label": label, value, onChangeText: onChange });
+}
+
+export function createTestCoreServices(device: TestDevice) {
+  return {
+    ...device.services,
+    appVersion: "1.2.3",
+    playHaptic: jest.fn(),
+    keepScreenAwake: jest.fn(() => jest.fn()),
+    hideSplashScreen: jest.fn(),
+    setWindowBackgroundColor: jest.fn(),
+    DateTimeField: TextDateTimeField,
+    TabNavigator: JsTabNavigator,
+  };
+}
