@@ -10,6 +10,7 @@ import {
   notesSchema,
   projectRecordSchema,
   shortTextSchema,
+  timestampSchema,
 } from "./fields";
 
 export const UTILITY_TYPES = [
@@ -36,7 +37,12 @@ export type SurfaceType = (typeof SURFACE_TYPES)[number];
 export const RESTORATION_STATUSES = ["pending", "complete"] as const;
 export type RestorationStatus = (typeof RESTORATION_STATUSES)[number];
 
-export const utilitySchema = projectRecordSchema.extend({
+const siteRecordSchema = projectRecordSchema.extend({
+  /** Dates the record in reports, which use `updatedAt` when this is null. */
+  createdAt: makeOptional(timestampSchema),
+});
+
+export const utilitySchema = siteRecordSchema.extend({
   type: z.enum(UTILITY_TYPES),
   owner: freeTextSchema,
   depthIn: makeOptional(depthInSchema),
@@ -50,7 +56,7 @@ export const utilitySchema = projectRecordSchema.extend({
 });
 export type Utility = z.output<typeof utilitySchema>;
 
-export const tieInSchema = projectRecordSchema.extend({
+export const tieInSchema = siteRecordSchema.extend({
   label: freeTextSchema,
   lengthIn: lengthInSchema,
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, "Expected a color as #RRGGBB"),
@@ -58,7 +64,7 @@ export const tieInSchema = projectRecordSchema.extend({
 });
 export type TieIn = z.output<typeof tieInSchema>;
 
-export const vaultInspectionSchema = projectRecordSchema.extend({
+export const vaultInspectionSchema = siteRecordSchema.extend({
   vaultId: freeTextSchema,
   size: freeTextSchema,
   condition: z.enum(VAULT_CONDITIONS),
@@ -76,7 +82,7 @@ export const trafficPlanSchema = projectRecordSchema.extend({
 });
 export type TrafficPlan = z.output<typeof trafficPlanSchema>;
 
-export const restorationSchema = projectRecordSchema.extend({
+export const restorationSchema = siteRecordSchema.extend({
   surfaceType: z.enum(SURFACE_TYPES),
   lengthIn: lengthInSchema,
   widthIn: lengthInSchema,
