@@ -1,5 +1,6 @@
+import { FakeLocationProvider } from "@rodbook/dev/stand-ins/fake-location-provider";
 import type { LocationServices } from "@rodbook/mobile/src/platform/location/location-services";
 
 export function createPreviewLocationServices(): LocationServices {
-  return {};
+  return { locationProvider: new FakeLocationProvider(Date.now) };
 }
