@@ -1,4 +1,18 @@
-import { differenceInCalendarDays, format, parseISO } from "date-fns";
+import {
+  addDays,
+  differenceInCalendarDays,
+  endOfMonth,
+  format,
+  parseISO,
+  startOfMonth,
+  startOfWeek,
+} from "date-fns";
+
+/** An inclusive range of `YYYY-MM-DD` dates. */
+export interface DateRange {
+  firstDate: string;
+  lastDate: string;
+}
 
 /** Returns the local calendar date of `instant` as `YYYY-MM-DD`. */
 export function toCalendarDate(instant: Date | number): string {
@@ -13,6 +27,31 @@ export function parseCalendarDate(calendarDate: string): Date {
 /** Formats `2027-01-08` as `Jan 8, 2027`. */
 export function formatCalendarDate(calendarDate: string): string {
   return format(parseCalendarDate(calendarDate), "MMM d, yyyy");
+}
+
+/** Formats `2027-01-08` as `Friday, January 8`. */
+export function formatWeekdayDate(calendarDate: string): string {
+  return format(parseCalendarDate(calendarDate), "EEEE, MMMM d");
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+}
+
+/** Returns the week, from Sunday to Saturday, that contains `calendarDate`. */
+export function getWeekRange(calendarDate: string): DateRange {
+  const firstDate = toCalendarDate(
+    startOfWeek(parseCalendarDate(calendarDate), { weekStartsOn: 0 }),
+  );
+  return { firstDate, lastDate: addCalendarDays(firstDate, 6) };
+}
+
+export function getMonthRange(calendarDate: string): DateRange {
+  const date = parseCalendarDate(calendarDate);
+  return {
+    firstDate: toCalendarDate(startOfMonth(date)),
+    lastDate: toCalendarDate(endOfMonth(date)),
+  };
 }
 
 /** Returns the local wall-clock time of `instant` as `HH:mm`. */
