@@ -11,6 +11,7 @@ export function TabsLayout(): ReactNode {
     <TabNavigator
       tabs={[
         { name: "projects", label: "Projects", icon: "hard-hat" },
+        { name: "assignments", label: "Assignments", icon: "calendar-month-outline" },
         { name: "settings", label: "Settings", icon: "cog-outline", badgeText },
       ]}
     />

@@ -1,0 +1,1 @@
+export { AssignmentsScreen as default } from "../../../../src/features/assignments/assignments-screen";
