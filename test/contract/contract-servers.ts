@@ -1,3 +1,5 @@
+import { addMediaReferences } from "@rodbook/server/media-references";
+
 import { startFakeServer, type FakeServer } from "../fake-server";
 import {
   assignTestProject,
@@ -6,6 +8,7 @@ import {
   expireRefreshTokens,
   expireSessionTokens,
   getTestServerUrl,
+  openTestDatabase,
   unassignTestProject,
   type TestUser,
   type TestUserOptions,
@@ -20,6 +23,7 @@ export interface ContractServer extends Pick<FakeServer, "url" | "close"> {
   disableUser(userId: string): void | Promise<void>;
   expireSessionTokens(userId: string): void | Promise<void>;
   expireRefreshTokens(userId: string): void | Promise<void>;
+  addMediaReference(recordId: string, sourceRecordId: string): void | Promise<void>;
 }
 
 async function getRealServer(): Promise<ContractServer> {
@@ -31,6 +35,8 @@ async function getRealServer(): Promise<ContractServer> {
     disableUser: disableTestUser,
     expireSessionTokens,
     expireRefreshTokens,
+    addMediaReference: (recordId, sourceRecordId) =>
+      addMediaReferences(openTestDatabase(), [{ recordId, sourceRecordId }]),
     // Jest's global teardown stops this server.
     close: async () => {},
   };

@@ -56,6 +56,11 @@ export class FakeRecords {
     return this.recordsById.get(id)?.payload;
   }
 
+  findVisibleRecord(userId: string, id: string): SyncRecord | undefined {
+    const record = this.recordsById.get(id);
+    return record && isVisible(this.getUserAccess(userId), record) ? record : undefined;
+  }
+
   listRecords(entity: string): RecordPayload[] {
     return [...this.recordsById.values()]
       .filter((record) => record.entity === entity)
@@ -123,11 +128,10 @@ export class FakeRecords {
 
   listVersions(userId: string, recordId: string): RecordVersion[] {
     const access = this.getUserAccess(userId);
-    const record = this.recordsById.get(recordId);
     const versions = this.versions.filter(
       (version) => version.payload.id === recordId && isRecordVisible(access, version),
     );
-    if (versions.length === 0 && !(record && isVisible(access, record))) {
+    if (versions.length === 0 && !this.findVisibleRecord(userId, recordId)) {
       throw new ApiError(404, "not_found", `No record has the id ${recordId}`);
     }
     return versions

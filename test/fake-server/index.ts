@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
+import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { setTimeout as delay } from "node:timers/promises";
 
 import type { RecordPayload, SyncRecord } from "@rodbook/domain";
@@ -8,6 +10,7 @@ import { ApiError } from "@rodbook/server/protocol";
 
 import type { TestUser, TestUserOptions } from "../support/server/test-user";
 import { FakeAccounts } from "./fake-accounts";
+import { FakeMedia } from "./fake-media";
 import { FakeRecords } from "./fake-records";
 import { readRequest, routeRequest, type FakeRequest } from "./routes";
 
@@ -33,6 +36,8 @@ export interface FakeServer {
   listRecords(entity: string): RecordPayload[];
   /** Stores `record` without validation, as a newer server version could. */
   putRecord(userId: string, record: SyncRecord): void;
+  /** Points a media record at the bytes of another, as a clone does. */
+  addMediaReference(recordId: string, sourceRecordId: string): void;
   setMode(mode: FakeServerMode): void;
   close(): Promise<void>;
 }
@@ -41,10 +46,21 @@ function sendJson(response: ServerResponse, statusCode: number, body: object): v
   response.writeHead(statusCode, { "content-type": "application/json" }).end(JSON.stringify(body));
 }
 
+function sendBytes(response: ServerResponse, bytes: Buffer): void {
+  response.writeHead(200, {
+    "content-type": "application/octet-stream",
+    "content-length": bytes.length,
+    "content-disposition": "attachment",
+    "x-content-type-options": "nosniff",
+  });
+  response.end(bytes);
+}
+
 /** Starts an in-memory implementation of the API on a free loopback port. */
 export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<FakeServer> {
   const accounts = new FakeAccounts();
   const records = new FakeRecords();
+  const media = new FakeMedia(records);
   const requests: FakeRequest[] = [];
   let mode: FakeServerMode = "normal";
 
@@ -59,11 +75,12 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
 
     let body: object | undefined;
     try {
-      body = routeRequest(accounts, records, request);
+      body = await routeRequest({ accounts, records, media }, request, message);
     } finally {
       if (mode === "slow") await delay(slowDelayMs, undefined, { ref: false });
     }
-    if (body) sendJson(response, 200, body);
+    if (body instanceof Readable) sendBytes(response, await buffer(body));
+    else if (body) sendJson(response, 200, body);
     else response.writeHead(204).end();
   }
 
@@ -89,12 +106,14 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
     getRecord: (id) => records.getRecord(id),
     listRecords: (entity) => records.listRecords(entity),
     putRecord: (userId, record) => records.putRecord(userId, record),
+    addMediaReference: (recordId, sourceRecordId) => media.addReference(recordId, sourceRecordId),
     setMode: (nextMode) => {
       mode = nextMode;
     },
     close: async () => {
       server.close().closeAllConnections();
       await once(server, "close");
+      await media.deleteDirectory();
     },
   };
 }

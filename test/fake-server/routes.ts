@@ -13,7 +13,16 @@ import {
 import { ApiError, parseInput, readBearerToken } from "@rodbook/server/protocol";
 
 import type { FakeAccounts } from "./fake-accounts";
+import type { FakeMedia } from "./fake-media";
 import type { FakeRecords } from "./fake-records";
+
+const MEDIA_ROUTE_PATTERN = /^(?:GET|PUT) \/media\/(.+)$/;
+
+export interface FakeStores {
+  accounts: FakeAccounts;
+  records: FakeRecords;
+  media: FakeMedia;
+}
 
 export interface FakeRequest {
   method: string;
@@ -21,7 +30,7 @@ export interface FakeRequest {
   path: string;
   query: Record<string, string>;
   headers: IncomingMessage["headers"];
-  /** The inflated and parsed JSON, or undefined for an empty body. */
+  /** The inflated and parsed JSON, or undefined for an empty body or a media request. */
   body: unknown;
 }
 
@@ -40,21 +49,22 @@ async function readJsonBody(message: IncomingMessage): Promise<unknown> {
 
 export async function readRequest(message: IncomingMessage): Promise<FakeRequest> {
   const url = new URL(message.url ?? "/", "http://127.0.0.1");
+  const isMediaRequest = MEDIA_ROUTE_PATTERN.test(`${message.method} ${url.pathname}`);
   return {
     method: message.method ?? "GET",
     path: url.pathname,
     query: Object.fromEntries(url.searchParams),
     headers: message.headers,
-    body: await readJsonBody(message),
+    body: isMediaRequest ? undefined : await readJsonBody(message),
   };
 }
 
-/** Returns the body of a 200 reply or undefined for a 204, or throws an `ApiError`. */
-export function routeRequest(
-  accounts: FakeAccounts,
-  records: FakeRecords,
+/** Returns the JSON or stream of a 200 reply or undefined for a 204, or throws an `ApiError`. */
+export async function routeRequest(
+  { accounts, records, media }: FakeStores,
   { method, path, query, headers, body }: FakeRequest,
-): object | undefined {
+  message: IncomingMessage,
+): Promise<object | undefined> {
   const route = `${method} ${path}`;
   const sessionToken = readBearerToken(headers.authorization);
   const serverTime = new Date().toISOString();
@@ -83,6 +93,12 @@ export function routeRequest(
       const user = accounts.authenticateUser(sessionToken);
       return { ...records.pullPage(user.id, parseInput(pullQuerySchema, query)), serverTime };
     }
+  }
+
+  const mediaKey = MEDIA_ROUTE_PATTERN.exec(route)?.[1];
+  if (mediaKey) {
+    const user = accounts.authenticateUser(sessionToken);
+    return media.handleRequest(user.id, decodeURIComponent(mediaKey), message);
   }
 
   const recordId = /^GET \/records\/([^/]+)\/versions$/.exec(route)?.[1];

@@ -10,6 +10,11 @@ CREATE TABLE "login_attempts" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media_references" (
+	"record_id" uuid PRIMARY KEY NOT NULL,
+	"source_record_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "record_versions" (
 	"record_id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,

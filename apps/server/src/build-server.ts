@@ -10,6 +10,7 @@ import type { ServerContext } from "./http/context";
 import { sendErrorReply, sendNotFoundReply } from "./http/error-replies";
 import { buildLoggerOptions, type LoggerSetting } from "./http/logging";
 import { registerOpenApi } from "./http/openapi";
+import { registerMediaRoutes } from "./media/routes";
 import { registerRecordRoutes } from "./records/routes";
 import { registerSyncRoutes } from "./sync/routes";
 
@@ -62,6 +63,7 @@ export async function buildServer({
     requireSession(authenticatedScope, context.database);
     await authenticatedScope.register(registerSyncRoutes, context);
     await authenticatedScope.register(registerRecordRoutes, context);
+    await authenticatedScope.register(registerMediaRoutes, context);
   });
   return server;
 }

@@ -6,6 +6,7 @@ import { parseInput } from "./api-error";
 import { buildServer } from "./build-server";
 import { closeDatabase, openDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
+import { MediaStorage } from "./media/media-storage";
 import { reportFailure } from "./report-failure";
 import { serverSettingsSchema } from "./settings";
 
@@ -14,6 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 async function startServer(): Promise<void> {
   const settings = parseInput(serverSettingsSchema, process.env);
   await mkdir(settings.MEDIA_DIRECTORY, { recursive: true });
+  await new MediaStorage(settings.MEDIA_DIRECTORY).deleteStalePartialFiles();
   const database = openDatabase(settings.DATABASE_URL);
   await migrateDatabase(database);
 

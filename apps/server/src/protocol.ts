@@ -1,8 +1,10 @@
-// The protocol's rules, free of HTTP and SQL, so that they can run on another store.
+// The protocol's rules, free of Fastify and SQL, so that they can run on another store.
 export * from "./accounts/normalize-login";
 export * from "./api-error";
 export * from "./auth/auth-errors";
 export * from "./auth/tokens";
+export * from "./media/media-rules";
+export * from "./media/media-storage";
 export * from "./projects/membership";
 export * from "./records/scope";
 export * from "./sync/cursor";

@@ -129,3 +129,9 @@ export const reservedIds = pgTable("reserved_ids", {
   entity: text().notNull(),
   scopeId: uuid().notNull(),
 });
+
+/** The cloned `photo` and `fileItem` records, each with the record under whose id its bytes are stored. */
+export const mediaReferences = pgTable("media_references", {
+  recordId: uuid().primaryKey(),
+  sourceRecordId: uuid().notNull(),
+});
