@@ -8,6 +8,9 @@ import { getAdapter, type AxiosAdapter } from "axios";
 import SqliteDatabase from "better-sqlite3";
 
 import { FakeNetwork } from "./fake-network";
+import { createNodeFileStore } from "./node-file-store";
+import { createNodeMediaTransport } from "./node-media-transport";
+import { addOfflineFailures } from "./offline-media-transport";
 import { addRequestCompression } from "./request-compression";
 
 export function openNodeDatabase(filePath: string): SqlConnection {
@@ -47,7 +50,7 @@ export const nodeHttpAdapter: AxiosAdapter = addRequestCompression(
   promisify(gzip),
 );
 
-/** Returns the services of a headless client whose databases are files in `dataDirectory`. */
+/** Returns the services of a headless client whose databases and media are in `dataDirectory`. */
 export function createNodeClientServices(
   apiUrl: string,
   dataDirectory: string,
@@ -57,6 +60,8 @@ export function createNodeClientServices(
     apiUrl,
     httpAdapter: network.wrapAdapter(nodeHttpAdapter),
     openDatabase: (fileName) => openNodeDatabase(join(dataDirectory, fileName)),
+    fileStore: createNodeFileStore(dataDirectory),
+    mediaTransport: addOfflineFailures(createNodeMediaTransport(dataDirectory), network),
     tokenStore: createMemoryTokenStore(),
     networkMonitor: network,
     generateId: randomUUID,

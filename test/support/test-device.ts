@@ -10,6 +10,8 @@ import {
   type SyncStatus,
 } from "@rodbook/client";
 import { BoreLogRepository, RodRepository } from "@rodbook/client/bores";
+import type { MediaRequest } from "@rodbook/client/media";
+import { PhotoRepository } from "@rodbook/client/photos";
 import { ProjectRepository } from "@rodbook/client/projects";
 import { FakeNetwork } from "@rodbook/dev/stand-ins/fake-network";
 import {
@@ -22,6 +24,13 @@ export type RequestInterceptor = (
   config: InternalAxiosRequestConfig,
   sendRequest: AxiosAdapter,
 ) => Promise<AxiosResponse>;
+
+type SendMediaRequest = (request: MediaRequest) => Promise<{ status: number; body?: string }>;
+
+export type MediaInterceptor = (
+  request: MediaRequest,
+  sendRequest: SendMediaRequest,
+) => ReturnType<SendMediaRequest>;
 
 const openDevices = new Set<TestDevice>();
 
@@ -36,20 +45,35 @@ export class TestDevice {
   readonly services: ClientServices;
   session: SessionManager;
   clockOffsetMs = 0;
-  /** While true, every statement that would store data fails as it does on a full disk. */
+  /** While true, every statement and file write fails as it does on a full disk. */
   isDiskFull = false;
   /** Replaces the transport of each JSON request. */
   interceptRequest: RequestInterceptor | null = null;
+  interceptUpload: MediaInterceptor | null = null;
+  interceptDownload: MediaInterceptor | null = null;
   private connections = [];
 
   constructor(apiUrl: string) {
     const nodeServices = createNodeClientServices(apiUrl, this.dataDirectory, this.network);
     const sendRequest = nodeServices.httpAdapter as AxiosAdapter;
+    const { fileStore } = nodeServices;
+    const { uploadFile, downloadFile } = nodeServices.mediaTransport;
     this.services = {
       ...nodeServices,
       httpAdapter: async (config) =>
         this.interceptRequest ? this.interceptRequest(config, sendRequest) : sendRequest(config),
       openDatabase: (fileName) => this.openConnection(fileName),
+      fileStore: {
+        ...fileStore,
+        writeBytes: this.requireDiskSpace(fileStore.writeBytes),
+        copyFile: this.requireDiskSpace(fileStore.copyFile),
+      },
+      mediaTransport: {
+        uploadFile: (request) => this.interceptUpload?.(request, uploadFile) ?? uploadFile(request),
+        downloadFile: this.requireDiskSpace(
+          (request) => this.interceptDownload?.(request, downloadFile) ?? downloadFile(request),
+        ),
+      },
       getDeviceTimeMs: () => Date.now() + this.clockOffsetMs,
     };
     this.session = new SessionManager(this.services);
@@ -76,12 +100,23 @@ export class TestDevice {
     return new RodRepository(this.store);
   }
 
+  get photos(): PhotoRepository {
+    return new PhotoRepository(this.store);
+  }
+
   getSyncStatus(): SyncStatus {
     return this.account.sync.getStatus();
   }
 
   syncNow(): Promise<void> {
     return this.account.sync.syncNow();
+  }
+
+  /** Syncs records, then waits until each upload and download has had one attempt. */
+  async syncWithMedia(): Promise<void> {
+    await this.account.sync.media.waitUntilIdle();
+    await this.syncNow();
+    await this.account.sync.media.waitUntilIdle();
   }
 
   /** Signs in and waits for the first sync. */
@@ -106,7 +141,14 @@ export class TestDevice {
   dispose(): void {
     this.kill();
     openDevices.delete(this);
-    rmSync(this.dataDirectory, { recursive: true, force: true });
+    rmSync(this.dataDirectory, { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  private requireDiskSpace(writeFile) {
+    return async (...parameters) => {
+      if (this.isDiskFull) throw new Error("ENOSPC: no space left on device");
+      return writeFile(...parameters);
+    };
   }
 
   private openConnection(fileName: string) {

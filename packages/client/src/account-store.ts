@@ -1,4 +1,6 @@
 import type { ClientServices } from "./client-services";
+import { MediaStore } from "./media/media-store";
+import { MediaTable } from "./media/media-table";
 import { RecordStore } from "./records/record-store";
 import { RecordTable } from "./records/record-table";
 import { KeyValueTable } from "./storage/key-value-table";
@@ -9,7 +11,7 @@ import { ServerClock } from "./sync/server-clock";
 
 const RANDOM_TAG_LENGTH = 8;
 
-/** One user's database on this device. */
+/** One user's database and media directory on this device. */
 export interface AccountStore {
   userId: string;
   /** A random tag that distinguishes this database from the user's other devices. */
@@ -18,6 +20,8 @@ export interface AccountStore {
   records: RecordStore;
   recordTable: RecordTable;
   outbox: Outbox;
+  media: MediaStore;
+  mediaTable: MediaTable;
   drafts: KeyValueTable;
   preferences: KeyValueTable;
   syncState: KeyValueTable;
@@ -34,6 +38,7 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
   const syncState = new KeyValueTable(database, "sync_state");
   const clock = new ServerClock(syncState, () => services.getDeviceTimeMs());
   const recordTable = new RecordTable(database);
+  const mediaTable = new MediaTable(database);
   const outbox = new Outbox(database, generateId());
   outbox.requeueSendingItems();
 
@@ -50,6 +55,8 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
     records: new RecordStore(database, recordTable, outbox, clock, userId),
     recordTable,
     outbox,
+    media: new MediaStore(database, mediaTable, services.fileStore, generateId, userId),
+    mediaTable,
     drafts: new KeyValueTable(database, "drafts"),
     preferences: new KeyValueTable(database, "preferences"),
     syncState,

@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from "axios";
 
+import type { FileStore } from "./media/file-store";
+import type { MediaTransport } from "./media/media-transport";
 import type { SqlConnection } from "./storage/sql-connection";
 
 /** Secure storage for one string: the serialized sign-in. */
@@ -24,6 +26,8 @@ export interface ClientServices {
    */
   httpAdapter: AxiosAdapter | "xhr";
   openDatabase(fileName: string): SqlConnection;
+  fileStore: FileStore;
+  mediaTransport: MediaTransport;
   tokenStore: TokenStore;
   networkMonitor: NetworkMonitor;
   /** Returns a random lower-case UUID. */

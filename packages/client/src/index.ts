@@ -6,7 +6,7 @@ export * from "./records/record-errors";
 export type { RecordChanges } from "./records/record-store";
 export type { Account } from "./session/account";
 export * from "./session/session-manager";
-export * from "./storage/sql-connection";
+export type { SqlConnection, SqlValue } from "./storage/sql-connection";
 export * from "./storage/storage-errors";
 export * from "./sync/failed-change-repository";
 export type { SyncProblem, SyncStatus } from "./sync/sync-status";

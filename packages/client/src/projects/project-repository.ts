@@ -31,8 +31,11 @@ export class ProjectRepository extends Repository {
       .selectRows<{ payload: string; lastActivityAt: string; pendingCount: number }>(
         `SELECT payload,
            (SELECT max(updated_at) FROM records WHERE project_id = project.id) AS lastActivityAt,
-           (SELECT count(*) FROM outbox WHERE project_id = project.id) AS pendingCount
-         FROM records AS project WHERE entity = 'project' AND deleted = 0
+           (SELECT count(*) FROM outbox WHERE project_id = project.id) + coalesce(uploadCount, 0) AS pendingCount
+         FROM records AS project
+         LEFT JOIN (SELECT project_id, count(*) AS uploadCount FROM waiting_uploads GROUP BY project_id)
+           USING (project_id)
+         WHERE entity = 'project' AND deleted = 0
          ORDER BY lastActivityAt DESC, id`,
       )
       .map(({ payload, ...activity }) => ({

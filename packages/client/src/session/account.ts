@@ -22,7 +22,9 @@ export function openAccount(
   store: AccountStore,
   api: AuthorizedApi,
 ): Account {
-  const sync = new SyncEngine(store, api, services.networkMonitor);
+  // If this fails, the next start repeats it.
+  store.media.reconcileFiles().catch(() => undefined);
+  const sync = new SyncEngine(store, api, services);
   const stopSyncTriggers = startSyncTriggers(sync, store.outbox, services.networkMonitor);
   return {
     user,

@@ -36,6 +36,22 @@ export const ACCOUNT_MIGRATIONS: readonly string[] = [
   CREATE INDEX outbox_failed ON outbox (state) WHERE state = 'failed';
   CREATE INDEX outbox_by_project ON outbox (project_id);
 
+  CREATE TABLE media (
+    record_id TEXT PRIMARY KEY NOT NULL,
+    upload_state TEXT NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    rejection_code TEXT
+  );
+  CREATE INDEX media_by_state ON media (upload_state);
+
+  -- While a record is in the outbox, its bytes wait for it and the two count as one change.
+  -- CROSS JOIN makes SQLite start from the few unsent rows, whatever the query's filter.
+  CREATE VIEW waiting_uploads AS
+    SELECT records.*, upload_state, attempts, rejection_code
+    FROM media CROSS JOIN records ON records.id = media.record_id
+    WHERE upload_state IN ('pending', 'failed')
+      AND media.record_id NOT IN (SELECT record_id FROM outbox);
+
   CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   CREATE TABLE drafts (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL);

@@ -7,7 +7,7 @@ import {
 
 import { Emitter } from "../emitter";
 import type { LocalDatabase } from "../storage/local-database";
-import type { SqlValue } from "../storage/sql-connection";
+import { ID_LIST, type SqlValue } from "../storage/sql-connection";
 import { FAILED_ATTEMPT_COUNT } from "./backoff";
 
 export interface OutboxItem {
@@ -23,8 +23,6 @@ export interface OutboxCounts {
   pendingCount: number;
   failedCount: number;
 }
-
-const ID_LIST = "(SELECT value FROM json_each(?))";
 
 /**
  * The queue of unconfirmed writes, with at most one item for each record. Results are applied by

@@ -1,7 +1,8 @@
 import type { AccountStore } from "../account-store";
 import type { AuthorizedApi } from "../api/authorized-api";
-import type { NetworkMonitor } from "../client-services";
+import type { ClientServices } from "../client-services";
 import { Emitter } from "../emitter";
+import { MediaSync } from "../media/media-sync";
 import { computeBackoffMs } from "./backoff";
 import { Puller } from "./puller";
 import { Pusher } from "./pusher";
@@ -10,7 +11,8 @@ import { classifySyncError, type SyncProblem, type SyncStatus } from "./sync-sta
 const LAST_SYNC_KEY = "lastSyncedAt";
 
 /**
- * Runs one sync at a time for one user: push, then pull. `startSyncTriggers` decides when.
+ * Runs one sync at a time for one user: push, pull, then start the media transfers, which a run
+ * does not wait for. `startSyncTriggers` decides when.
  * Changes of `getStatus()` are notified under the topics `sync` and `outbox`.
  */
 export class SyncEngine {
@@ -18,6 +20,7 @@ export class SyncEngine {
   readonly completions = new Emitter();
   /** Emits the error of each failed push or pull. */
   readonly failures = new Emitter<unknown>();
+  readonly media: MediaSync;
 
   private readonly pusher: Pusher;
   private readonly puller: Puller;
@@ -35,18 +38,23 @@ export class SyncEngine {
   constructor(
     private readonly store: AccountStore,
     private readonly api: AuthorizedApi,
-    private readonly networkMonitor: NetworkMonitor,
+    private readonly services: ClientServices,
   ) {
     this.pusher = new Pusher(store, api);
     this.puller = new Puller(store, api);
+    this.media = new MediaSync(store, api, services);
   }
 
   getStatus(): SyncStatus {
+    const itemCounts = this.store.outbox.countItems();
+    const uploadCounts = this.store.mediaTable.countUploads();
+    const mediaProblem = this.media.isStorageFull() ? "storageFull" : null;
     return {
-      ...this.store.outbox.countItems(),
+      pendingCount: itemCounts.pendingCount + uploadCounts.pendingCount,
+      failedCount: itemCounts.failedCount + uploadCounts.failedCount,
       isOnline: this.isOnline,
       isSyncing: this.isSyncing,
-      problem: this.pullProblem ?? this.pushProblem,
+      problem: this.pullProblem ?? this.pushProblem ?? mediaProblem,
       lastSyncedAt: this.store.syncState.getValue<string>(LAST_SYNC_KEY),
     };
   }
@@ -75,6 +83,11 @@ export class SyncEngine {
   }
 
   clearBackoff(): void {
+    this.clearPushBackoff();
+    this.media.clearBackoff();
+  }
+
+  private clearPushBackoff(): void {
     if (this.backoffTimer) clearTimeout(this.backoffTimer);
     this.backoffTimer = null;
     this.pushFailureCount = 0;
@@ -97,9 +110,11 @@ export class SyncEngine {
     if (!this.backoffTimer) {
       this.pushProblem = await this.runStep(() => this.pusher.pushItems());
       if (this.pushProblem) this.startBackoff();
-      else this.clearBackoff();
+      else this.clearPushBackoff();
     }
     this.pullProblem = await this.runStep(() => this.pullRecords());
+    if (this.isOnline || !this.pullProblem)
+      await this.runStep(async () => this.media.startTransfers());
     this.setSyncing(false);
   }
 
@@ -109,10 +124,11 @@ export class SyncEngine {
     await this.puller.pullRecords();
 
     // A pull that succeeds after a failed one is a reconnection, even with no network event.
-    const hasReconnected = this.pullProblem !== null && this.backoffTimer !== null;
+    const hasReconnected = this.pullProblem !== null;
+    const canResumePush = hasReconnected && this.backoffTimer !== null;
     if (hasReconnected) this.clearBackoff();
     const hasRequeuedItems = outbox.countItems().failedCount < failedCount;
-    if (hasReconnected || hasRequeuedItems) this.isRunRequested = true;
+    if (canResumePush || hasRequeuedItems) this.isRunRequested = true;
 
     if (!this.pushProblem) syncState.setValue(LAST_SYNC_KEY, clock.getTimestamp());
     this.completions.emit();
@@ -140,11 +156,12 @@ export class SyncEngine {
   /** Returns whether the device went from offline to online. */
   private async refreshOnlineState(): Promise<boolean> {
     // If the query fails, an attempt is the only way to learn the state.
-    const isOnline = await this.networkMonitor.isConnected().catch(() => true);
+    const isOnline = await this.services.networkMonitor.isConnected().catch(() => true);
     if (isOnline === this.isOnline) return false;
 
     this.isOnline = isOnline;
     if (isOnline) this.clearBackoff();
+    else this.media.pauseTransfers();
     this.store.database.notifyChange("sync");
     return isOnline;
   }

@@ -1,4 +1,5 @@
 import type { AccountStore, FailedChange } from "@rodbook/client";
+import { FILE_DAMAGED_CODE } from "@rodbook/client/media";
 import {
   DEFAULT_DEPTH_UNIT,
   DEPTH_RANGE,
@@ -14,6 +15,9 @@ export function describeFailureReason(store: AccountStore, change: FailedChange)
     return "It hasn't reached the office yet. Rodbook keeps trying.";
   if (change.rejectionCode === "forbidden") {
     return "You don't have access to this project. Ask your administrator to assign you to it.";
+  }
+  if (change.rejectionCode === FILE_DAMAGED_CODE) {
+    return "Its file is missing or damaged on this phone, so it can't be sent. Add it again.";
   }
   if (change.rejectedField === "depthIn") {
     const project = store.records.getRecord("project", String(change.payload.projectId));

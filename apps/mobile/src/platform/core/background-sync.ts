@@ -10,6 +10,7 @@ async function runBackgroundSync(session: SessionManager): Promise<BackgroundTas
   await session.restoreSession();
   const account = session.getAccount();
   await account?.sync.requestSync();
+  await account?.sync.media.waitUntilIdle();
   return account?.sync.getStatus().problem
     ? BackgroundTaskResult.Failed
     : BackgroundTaskResult.Success;

@@ -7,9 +7,12 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { parseApiUrl } from "./api-url";
 import type { CoreServices } from "./core-services";
+import { createFileStore } from "./file-store";
+import { createMediaTransport } from "./media-transport";
 import { NativeDateTimeField } from "./native-date-time-field";
 import { NativeTabNavigator } from "./native-tab-navigator";
 import { networkMonitor } from "./network-monitor";
+import { getPrivateDirectory } from "./private-directory";
 import { openDatabase } from "./sqlite";
 import { tokenStore } from "./token-store";
 
@@ -24,10 +27,13 @@ function ignoreRejection(nativeCall: Promise<void>): void {
 }
 
 export function createCoreServices(): CoreServices {
+  const fileStore = createFileStore(getPrivateDirectory());
   return {
     apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { requireHttps: !__DEV__ }),
     httpAdapter: "xhr",
     openDatabase,
+    fileStore,
+    mediaTransport: createMediaTransport(fileStore),
     tokenStore,
     networkMonitor,
     generateId: randomUUID,

@@ -1,0 +1,3 @@
+export * from "./photo-draft";
+export * from "./photo-repository";
+export * from "./photo-size";
