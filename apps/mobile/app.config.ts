@@ -4,6 +4,8 @@ import { version } from "./package.json";
 
 const isDevelopment = process.env.APP_VARIANT === "development";
 const applicationId = isDevelopment ? "com.rodbook.app.development" : "com.rodbook.app";
+/** Optional. An Android build without it shows the plan view in place of the map. */
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY?.trim();
 
 const config: ExpoConfig = {
   name: isDevelopment ? "Rodbook Dev" : "Rodbook",
@@ -29,8 +31,21 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Rodbook uses your location to mark bore paths, utilities and photos on the jobsite.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        // The module links Core Motion, and Apple refuses an upload that lacks this string.
+        motionUsagePermission: "Rodbook does not record your motion activity.",
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
   ],
+  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
   experiments: { reactCompiler: true, typedRoutes: true },
 };
 

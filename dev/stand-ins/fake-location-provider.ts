@@ -5,6 +5,8 @@ import type {
   LocationProvider,
 } from "@rodbook/mobile/src/platform/location/location-services";
 
+import { getRoutePosition } from "./sample-route";
+
 const FIX_INTERVAL_MS = 1000;
 
 /** A GPS receiver that reports `position` when a watch starts and then once a second. */
@@ -12,7 +14,7 @@ export class FakeLocationProvider implements LocationProvider {
   access: LocationAccess = "granted";
   /** The user's answer to the prompt, which shows only while `access` is `undetermined`. */
   promptResult: LocationAccess = "granted";
-  position: Coordinates = { lat: 41.5871, lng: -93.625 };
+  position: Coordinates = getRoutePosition(0);
   accuracyM: number | null = 4;
   /** While false, only `emitFix` reports a fix. */
   hasSignal = true;

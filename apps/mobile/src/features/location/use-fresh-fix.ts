@@ -7,18 +7,12 @@ import { watchFixes } from "./watch-fixes";
 
 const MAX_FIX_AGE_MS = 10_000;
 
-interface FreshFixOptions {
-  isEnabled: boolean;
-  /** Called after each fix arrives, fresh or not. */
-  onUpdate?: () => void;
-}
-
 /**
  * Watches the position while `isEnabled` and precise location is already granted, with no prompt
  * and no render per fix. The returned function gives the latest fix, or null if there is none
  * within `MAX_FIX_AGE_MS`.
  */
-export function useFreshFix({ isEnabled, onUpdate }: FreshFixOptions): () => LocationFix | null {
+export function useFreshFix({ isEnabled }: { isEnabled: boolean }): () => LocationFix | null {
   const services = useServices();
   const access = useLocationAccess({ isEnabled });
   const isWatching = isEnabled && access === "granted";
@@ -28,7 +22,6 @@ export function useFreshFix({ isEnabled, onUpdate }: FreshFixOptions): () => Loc
     // A timestamp ahead of the device's clock would otherwise stay fresh after the signal is lost.
     const timestampMs = Math.min(fix.timestampMs, services.getDeviceTimeMs());
     latestFixRef.current = { ...fix, timestampMs };
-    onUpdate?.();
   });
 
   useEffect(() => {

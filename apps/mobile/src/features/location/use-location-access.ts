@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 
 import type { LocationAccess } from "../../platform/location/location-services";
 import { useServices } from "../../state/app-context";
@@ -33,4 +34,17 @@ export function useRequestLocationAccess(): () => Promise<LocationAccess> {
     queryClient.setQueryData(ACCESS_QUERY_KEY, access);
     return access;
   };
+}
+
+/** Prompts for the permission once, as soon as `access` shows that it is missing. */
+export function useLocationPrompt(access: LocationAccess | null): void {
+  const requestLocationAccess = useRequestLocationAccess();
+  const isPermissionKnown = access !== null && access !== "servicesOff";
+  const promptIfMissing = useEffectEvent(() => {
+    // Android can report an expired "Only this time" grant as denied, and still prompt.
+    if (access === "undetermined" || access === "denied") void requestLocationAccess();
+  });
+  useEffect(() => {
+    if (isPermissionKnown) promptIfMissing();
+  }, [isPermissionKnown]);
 }

@@ -1,4 +1,4 @@
-import { IconButton, RowGroup, ScrollScreen } from "@rodbook/ui";
+import { Button, IconButton, RowGroup, ScrollScreen } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -25,6 +25,12 @@ export function ProjectHomeScreen({ projectId }: { projectId: string }): ReactNo
       <RowGroup>
         <BoresSectionRow project={project} />
       </RowGroup>
+      <Button
+        label="Project map"
+        variant="card"
+        icon="map-outline"
+        onPress={() => router.navigate(`/project-map/${projectId}`)}
+      />
     </ScrollScreen>
   );
 }

@@ -34,8 +34,8 @@ export const locationProvider: LocationProvider = {
   async getAccess() {
     // iOS reports the permission as denied while location services are off, so they come first.
     if (!(await hasServicesEnabledAsync())) return "servicesOff";
-    const { status, ios, android } = await getForegroundPermissionsAsync();
-    if (status !== "granted") return status;
+    const { granted, canAskAgain, ios, android } = await getForegroundPermissionsAsync();
+    if (!granted) return canAskAgain ? "undetermined" : "denied";
     return ios?.accuracy === "reduced" || android?.accuracy === "coarse"
       ? "approximate"
       : "granted";

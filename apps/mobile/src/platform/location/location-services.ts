@@ -1,6 +1,10 @@
 import type { Coordinates } from "@rodbook/domain";
+import type { ComponentType } from "react";
 
-/** Only `granted` gives fixes that are precise enough to record. */
+/**
+ * Only `granted` gives fixes that are precise enough to record. `undetermined` means that the
+ * system will still show its prompt, which Android also does after a first refusal.
+ */
 export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "servicesOff";
 
 export interface LocationFix extends Coordinates {
@@ -21,6 +25,39 @@ export interface LocationProvider {
   openSettings(access: LocationAccess): Promise<void>;
 }
 
+export interface MapRegion extends Coordinates {
+  latDelta: number;
+  lngDelta: number;
+}
+
+export interface MapLine {
+  id: string;
+  positions: readonly Coordinates[];
+  onPress: () => void;
+}
+
+export interface MapMarker extends Coordinates {
+  id: string;
+  colorHex: string;
+  /** The number inside a waypoint's dot. */
+  seq: number | null;
+  /** The text under the dot; may be empty. */
+  label: string;
+  onPress: () => void;
+}
+
+export interface WaypointMapProps {
+  /** The map moves here when a value changes, and otherwise stays where the user panned it. */
+  region: MapRegion | null;
+  lines: readonly MapLine[];
+  markers: readonly MapMarker[];
+  isSatellite: boolean;
+  /** Requires the location permission: without it, iOS prompts. */
+  isCurrentPositionShown: boolean;
+}
+
 export interface LocationServices {
   locationProvider: LocationProvider;
+  /** Null where the device's map is unavailable. */
+  WaypointMap: ComponentType<WaypointMapProps> | null;
 }

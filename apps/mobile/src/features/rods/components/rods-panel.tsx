@@ -1,10 +1,12 @@
 import { Button } from "@rodbook/ui";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { BoreWithProject } from "../../bores/use-bore-logs";
 import type { KeypadStore } from "../keypad-store";
+import { useIsShortScreen } from "../use-is-short-screen";
 import { useRods } from "../use-rods";
 import { Keypad } from "./keypad";
 import { RodTable } from "./rod-table";
@@ -23,6 +25,7 @@ export function RodsPanel({
 }: RodsPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
   const rods = useRods(boreLog.id);
+  const isCompact = useIsShortScreen() && isKeypadOpen;
   const isWritable = project.role !== "unassigned";
   return (
     <>
@@ -36,6 +39,16 @@ export function RodsPanel({
           isWritable={isWritable}
           keypadStore={keypadStore}
         />
+        {!isCompact && (
+          <Button
+            label="Continue to GPS"
+            variant="card"
+            icon="crosshairs-gps"
+            className="min-h-12"
+            isDense
+            onPress={() => router.navigate(`/bores/${boreLog.id}/gps`)}
+          />
+        )}
         {isWritable && !isKeypadOpen && (
           <Button label="Show keypad" icon="dialpad" onPress={() => keypadStore.setOpen(true)} />
         )}

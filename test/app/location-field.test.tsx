@@ -1,0 +1,231 @@
+import { WaypointRepository } from "@rodbook/client/waypoints";
+import { LocationField } from "@rodbook/mobile/src/features/location/components/location-field";
+import {
+  createLocationInput,
+  locationFieldSchema,
+} from "@rodbook/mobile/src/features/location/location-input";
+import { useFreshFix } from "@rodbook/mobile/src/features/location/use-fresh-fix";
+import { TextField } from "@rodbook/mobile/src/forms/text-field";
+import { useDraftForm } from "@rodbook/mobile/src/forms/use-draft-form";
+import {
+  AccountProvider,
+  useAccount,
+  useRepository,
+} from "@rodbook/mobile/src/state/account-context";
+import { AppProvider } from "@rodbook/mobile/src/state/app-context";
+import { Button, OverlayHost } from "@rodbook/ui";
+import { act, renderAsync, renderHookAsync, screen, waitFor } from "@testing-library/react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { z } from "zod";
+
+import { createSignedInPhone, fillField, findControl, pressControls } from "../support/app";
+import { createBoreFixture } from "../support/bore-fixture";
+import { createUtilityFixture, SURVEYED_POSITION } from "../support/waypoint-fixture";
+
+const POSITION_10_KM_NORTH = { lat: 41.6771, lng: -93.625 };
+const formSchema = z.object({ notes: z.string(), location: locationFieldSchema });
+
+function UtilityForm({ utilityId }) {
+  const { records } = useAccount().store;
+  const waypointRepository = useRepository(WaypointRepository);
+  const { control, saveForm } = useDraftForm({
+    draftKey: `utility:${utilityId}`,
+    schema: formSchema,
+    initialValues: {
+      notes: "",
+      location: createLocationInput(waypointRepository.getLocation(utilityId)),
+    },
+    onSave: (_output, { location, ...changes }) => {
+      records.updateRecord("utility", utilityId, changes);
+      waypointRepository.saveLocation("utility", utilityId, location);
+    },
+  });
+  return (
+    <>
+      <TextField control={control} name="notes" label="Notes" />
+      <LocationField control={control} name="location" label="Location" />
+      <Button label="Save" onPress={saveForm} />
+    </>
+  );
+}
+
+function createWrapper(phone) {
+  return function Providers({ children }) {
+    return (
+      <AppProvider services={phone.platformServices} session={phone.session}>
+        <AccountProvider account={phone.account}>
+          <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+            <OverlayHost>{children}</OverlayHost>
+          </SafeAreaInsetsContext>
+        </AccountProvider>
+      </AppProvider>
+    );
+  };
+}
+
+/** Opens the form of a utility at `storedPosition`, on a phone that is 10 km from it. */
+async function openForm(storedPosition, access = "granted") {
+  const { phone } = await createSignedInPhone();
+  Object.assign(phone.platformServices.locationProvider, {
+    access,
+    position: POSITION_10_KM_NORTH,
+  });
+  const utilityId = createUtilityFixture(phone, createBoreFixture(phone).projectId, storedPosition);
+  const renderForm = () =>
+    renderAsync(<UtilityForm utilityId={utilityId} />, { wrapper: createWrapper(phone) });
+  await renderForm();
+  return {
+    phone,
+    utilityId,
+    getLocation: () => new WaypointRepository(phone.store).getLocation(utilityId),
+    relaunchForm: async () => {
+      await screen.unmountAsync();
+      await phone.restart();
+      await renderForm();
+    },
+  };
+}
+
+async function captureLocation() {
+  await screen.findByText("Within 4 m");
+  await pressControls("Capture location");
+}
+
+describe("LocationField", () => {
+  test("stores a captured position on save, and not before", async () => {
+    const { getLocation } = await openForm(null);
+    await captureLocation();
+    expect(getLocation()).toBeNull();
+
+    await pressControls("Save");
+
+    expect(getLocation()).toMatchObject({ lat: 41.6771, lng: -93.625, accuracyM: 4 });
+  });
+
+  test("a new capture replaces the stored position", async () => {
+    const { getLocation } = await openForm(SURVEYED_POSITION);
+    await pressControls("Edit location");
+    await captureLocation();
+    await pressControls("Save");
+    expect(getLocation()).toMatchObject(POSITION_10_KM_NORTH);
+  });
+
+  test("editing the notes 10 km away does not move the point", async () => {
+    const { phone, utilityId, getLocation } = await openForm(SURVEYED_POSITION);
+
+    await fillField("Notes", "Steel main");
+    await pressControls("Save");
+
+    expect(phone.store.records.getRecord("utility", utilityId).notes).toBe("Steel main");
+    expect(getLocation()).toMatchObject(SURVEYED_POSITION);
+  });
+
+  test("typed coordinates clear the accuracy", async () => {
+    const { getLocation } = await openForm(SURVEYED_POSITION);
+    await pressControls("Edit location");
+
+    await fillField("Latitude", "41.6");
+    await pressControls("Save");
+
+    expect(getLocation()).toMatchObject({ lat: 41.6, lng: -93.62501149, accuracyM: null });
+  });
+
+  test("an opened but unchanged editor keeps a teammate's newer position", async () => {
+    const { phone, utilityId, getLocation } = await openForm(SURVEYED_POSITION);
+    await pressControls("Edit location");
+    new WaypointRepository(phone.store).saveLocation("utility", utilityId, {
+      ...SURVEYED_POSITION,
+      lat: 42,
+    });
+
+    await pressControls("Save");
+
+    expect(getLocation().lat).toBe(42);
+  });
+
+  test("removes the location", async () => {
+    const { getLocation } = await openForm(SURVEYED_POSITION);
+    await pressControls("Edit location", "Remove location", "Save");
+    expect(getLocation()).toBeNull();
+  });
+
+  test("a blank editor does not block the save", async () => {
+    const { phone, utilityId } = await openForm(null);
+    await fillField("Notes", "Steel main");
+    await pressControls("Enter by hand", "Save");
+    expect(phone.store.records.getRecord("utility", utilityId).notes).toBe("Steel main");
+  });
+
+  test("a latitude with no longitude gets an error", async () => {
+    await openForm(null, "denied");
+    await pressControls("Enter by hand");
+    await fillField("Latitude", "41.6");
+    await pressControls("Save");
+    expect(await screen.findByText("Enter a longitude, such as −93.6250.")).toBeOnTheScreen();
+  });
+
+  test("asks for the permission on request", async () => {
+    await openForm(null, "undetermined");
+    await pressControls("Allow location");
+    expect(await findControl("Capture location")).toBeOnTheScreen();
+  });
+
+  test("a captured position survives a kill", async () => {
+    const { getLocation, relaunchForm } = await openForm(null);
+    await captureLocation();
+
+    await relaunchForm();
+    await pressControls("Save");
+
+    expect(getLocation()).toMatchObject(POSITION_10_KM_NORTH);
+  });
+
+  test("half-typed coordinates survive a kill", async () => {
+    const { relaunchForm } = await openForm(null);
+    await pressControls("Enter by hand");
+    await fillField("Latitude", "41.5");
+
+    await relaunchForm();
+
+    expect(await findControl("Latitude")).toHaveDisplayValue("41.5");
+  });
+});
+
+describe("useFreshFix", () => {
+  async function renderFreshFix() {
+    const { phone } = await createSignedInPhone();
+    const { locationProvider } = phone.platformServices;
+    const useCountedFreshFix = jest.fn(useFreshFix);
+    const hook = await renderHookAsync(useCountedFreshFix, {
+      initialProps: { isEnabled: true },
+      wrapper: createWrapper(phone),
+    });
+    return { ...hook, locationProvider, useCountedFreshFix };
+  }
+
+  test("gives each new fix without a render", async () => {
+    const { result, locationProvider, useCountedFreshFix } = await renderFreshFix();
+    await waitFor(() => expect(locationProvider.watchCount).toBe(1));
+    useCountedFreshFix.mockClear();
+
+    locationProvider.position = POSITION_10_KM_NORTH;
+    await act(async () => locationProvider.emitFix());
+
+    expect(result.current()).toMatchObject(POSITION_10_KM_NORTH);
+    expect(useCountedFreshFix).not.toHaveBeenCalled();
+  });
+
+  test("gives null once it is disabled", async () => {
+    const { result, rerenderAsync } = await renderFreshFix();
+    await waitFor(() => expect(result.current()).not.toBeNull());
+    await rerenderAsync({ isEnabled: false });
+    expect(result.current()).toBeNull();
+  });
+
+  test("gives null once the permission becomes approximate", async () => {
+    const { result, locationProvider } = await renderFreshFix();
+    await waitFor(() => expect(result.current()).not.toBeNull());
+    locationProvider.access = "approximate";
+    await waitFor(() => expect(result.current()).toBeNull());
+  });
+});
