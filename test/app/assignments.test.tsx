@@ -74,6 +74,14 @@ describe("day list", () => {
     expect(await screen.findAllByText("Overlaps another entry")).toHaveLength(2);
   });
 
+  test("deletes a swiped entry", async () => {
+    const phone = await openAssignments([buildShift(TODAY)]);
+
+    fireEvent(await findControl(SHIFT_ROW), "swipeableOpen");
+
+    expect(listAllEntries(phone)).toEqual([]);
+  });
+
   test("shows an entry whose project never reached this phone", async () => {
     await openAssignments([
       buildShift(TODAY, { projectId: "00000000-0000-4000-8000-000000000001" }),

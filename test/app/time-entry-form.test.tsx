@@ -51,7 +51,7 @@ describe("hours", () => {
   test("drop by a chosen break", async () => {
     const { phone } = await openStoredShift();
 
-    await pressControls("30 min", "Save");
+    await pressControls("30", "Save");
 
     expect(listAllEntries(phone)).toMatchObject([{ hours: 8 }]);
   });
@@ -210,7 +210,7 @@ describe("project", () => {
 
     await pressControls(/^Work · Maple Street/);
     await screen.findByText(/^This project was deleted/);
-    await pressControls("30 min", "Save");
+    await pressControls("30", "Save");
 
     expect(listAllEntries(phone)).toMatchObject([{ projectId, hours: 8 }]);
   });
@@ -222,6 +222,16 @@ test("a note needs text", async () => {
   await pressControls("Note", "Save");
 
   expect(await screen.findByText("Write the note.")).toBeOnTheScreen();
+});
+
+test("the error for an empty note clears when the type changes", async () => {
+  await openNewEntry();
+  await pressControls("Note", "Save");
+  await screen.findByText("Write the note.");
+
+  await pressControls("Work");
+
+  await waitFor(() => expect(screen.queryByText("Write the note.")).not.toBeOnTheScreen());
 });
 
 test("editing the text keeps times that another phone changed meanwhile", async () => {
@@ -258,7 +268,7 @@ test("moving an entry to another day says where it went", async () => {
 test("a draft returns after the app is killed", async () => {
   const { phone } = await openNewEntry();
   await fillTimes("06:00", "14:30");
-  await pressControls("30 min");
+  await pressControls("30");
   await fillField("Notes", "Hit rock");
 
   await phone.relaunchApp("/assignments");

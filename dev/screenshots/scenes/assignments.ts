@@ -31,7 +31,7 @@ export default [
   },
   {
     name: "assignments-entry",
-    prepareScreen: (phone) => phone.pressControls(TAB_LABEL, /^Work · Maple Street/, "30 min"),
+    prepareScreen: (phone) => phone.pressControls(TAB_LABEL, /^Work · Maple Street/, "30"),
   },
   {
     name: "assignments-entry-night-shift",

@@ -1,3 +1,4 @@
+import type { TimeEntryType } from "@rodbook/domain";
 import { useFormState, useWatch } from "react-hook-form";
 
 import type { EntryForm } from "./entry-form-schema";
@@ -7,6 +8,7 @@ type TimingChanges = Partial<Pick<EntryFormValues, "allDay" | "start" | "end" | 
 
 interface EntryEditor {
   values: EntryFormValues;
+  setType(type: TimeEntryType): void;
   /** Applies `changes`, and makes the hours follow. */
   updateTiming(changes: TimingChanges): void;
   /** Sets the typed hours, and makes the unpaid break follow. */
@@ -21,6 +23,10 @@ export function useEntryEditor({ control, getValues, setValue }: EntryForm): Ent
   const { isSubmitted: shouldValidate } = useFormState({ control });
   return {
     values,
+    setType(type) {
+      setValue("type", type);
+      setValue("text", getValues("text"), { shouldValidate });
+    },
     updateTiming(changes) {
       const nextValues = { ...getValues(), ...changes };
       setValue("allDay", nextValues.allDay);

@@ -30,13 +30,13 @@ export function EntryFormScreen({
   children,
 }: EntryFormScreenProps): ReactNode {
   const showToast = useShowToast();
-  const { values, updateTiming } = useEntryEditor(form);
+  const { values, setType, updateTiming } = useEntryEditor(form);
   const { control } = form;
   const isNew = entryId === null;
 
   function handleTypeChange(type: TimeEntryType): void {
     if (type === values.type) return;
-    form.setValue("type", type);
+    setType(type);
     // Leave and notes usually cover the whole day, and work does not.
     if (isNew && hasDefaultTimes(values)) updateTiming({ allDay: type !== "work" });
   }

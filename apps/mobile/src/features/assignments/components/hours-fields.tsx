@@ -5,9 +5,10 @@ import { useController } from "react-hook-form";
 import type { EntryForm } from "../entry-form-schema";
 import { useEntryEditor } from "../use-entry-editor";
 
-const BREAK_CHOICES = [0, 15, 30, 60].map((minutes) => ({
-  value: String(minutes),
-  label: minutes === 0 ? "None" : `${minutes} min`,
+const BREAK_LABEL = "Unpaid break in minutes";
+const BREAK_CHOICES = ["0", "15", "30", "45", "60"].map((minutes) => ({
+  value: minutes,
+  label: minutes,
 }));
 
 export function HoursFields({ form }: { form: EntryForm }): ReactNode {
@@ -22,9 +23,9 @@ export function HoursFields({ form }: { form: EntryForm }): ReactNode {
   return (
     <>
       {type === "work" && !allDay && (
-        <Field label="Unpaid break">
+        <Field label={BREAK_LABEL}>
           <SegmentedControl
-            label="Unpaid break"
+            label={BREAK_LABEL}
             choices={BREAK_CHOICES}
             value={String(breakMinutes)}
             onChange={(minutes) => updateTiming({ breakMinutes: Number(minutes) })}
