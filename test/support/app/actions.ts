@@ -6,9 +6,24 @@ export async function findControl(label: string | RegExp) {
   return (await screen.findAllByLabelText(label)).at(-1);
 }
 
-/** Presses the controls named `labels`, in order. */
+/** A list ignores touches until its first layout is done. */
+function isTouchable(element): boolean {
+  const { pointerEvents, accessibilityState } = element.props;
+  if (pointerEvents === "none" || accessibilityState?.disabled) return false;
+  return !element.parent || isTouchable(element.parent);
+}
+
+function getTouchableControl(label: string | RegExp) {
+  const control = screen.getAllByLabelText(label).at(-1);
+  if (!isTouchable(control)) throw new Error(`The control ${label} is disabled or ignores touches`);
+  return control;
+}
+
+/** Presses the controls named `labels`, in order, each once it accepts touches. */
 export async function pressControls(...labels: (string | RegExp)[]): Promise<void> {
-  for (const label of labels) await fireEventAsync.press(await findControl(label));
+  for (const label of labels) {
+    await fireEventAsync.press(await waitFor(() => getTouchableControl(label)));
+  }
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

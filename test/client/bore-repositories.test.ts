@@ -1,0 +1,112 @@
+import { InvalidRecordError, WriteForbiddenError } from "@rodbook/client";
+
+import { createBoreFixture, listDepthsIn } from "../support/bore-fixture";
+import { createSyncFixture } from "./sync-fixture";
+
+describe("rods", () => {
+  test("an insert takes the number of the rod that it goes before", async () => {
+    const { device, boreLogId, rodIds } = await createSyncFixture({ depthsIn: [10, 30] });
+
+    device.rods.insertRodBefore(rodIds[1], { depthIn: 20 });
+    device.rods.insertRodBefore(rodIds[0], { depthIn: 5 });
+
+    expect(listDepthsIn(device, boreLogId)).toEqual([5, 10, 20, 30]);
+  });
+
+  test("an insert between equal sort keys keeps the order", async () => {
+    const { device, boreLogId, rodIds } = await createSyncFixture({ depthsIn: [0, 0, 0] });
+    const sortedIds = [...rodIds].sort();
+    sortedIds.forEach((id, index) =>
+      device.store.records.updateRecord("rod", id, { sortKey: "a0", depthIn: index }),
+    );
+
+    device.rods.insertRodBefore(sortedIds[1], { depthIn: 0.5 });
+
+    expect(listDepthsIn(device, boreLogId)).toEqual([0, 0.5, 1, 2]);
+  });
+
+  test("rods from two offline devices merge in capture order", async () => {
+    const { device, boreLogId, addTeammate } = await createSyncFixture();
+    const { teammateDevice } = await addTeammate();
+    for (const [index, loggingDevice] of [device, teammateDevice, device].entries()) {
+      loggingDevice.clockOffsetMs = index * 60_000;
+      loggingDevice.rods.appendRod(boreLogId, { depthIn: index });
+    }
+
+    await teammateDevice.syncNow();
+    await device.syncNow();
+
+    expect(listDepthsIn(device, boreLogId)).toEqual([0, 1, 2]);
+  });
+
+  test("a confirmed save survives a kill", async () => {
+    const { device, boreLogId, appendRod } = await createSyncFixture();
+    device.network.setOnline(false);
+    appendRod(30);
+
+    await device.restart();
+
+    expect([listDepthsIn(device, boreLogId), device.getSyncStatus().pendingCount]).toEqual([
+      [30],
+      1,
+    ]);
+  });
+
+  test("a rod is not stored if its outbox item cannot be", async () => {
+    const { device, boreLogId, appendRod } = await createSyncFixture();
+    jest.spyOn(device.store.outbox, "enqueueRecord").mockImplementation(() => {
+      throw new Error("database or disk is full");
+    });
+
+    expect(() => appendRod(30)).toThrow("disk is full");
+    expect(listDepthsIn(device, boreLogId)).toEqual([]);
+  });
+
+  test("repeated edits share one outbox item", async () => {
+    const { device, appendRod } = await createSyncFixture();
+
+    device.rods.updateRod(appendRod(30), { depthIn: 31 });
+
+    expect(device.getSyncStatus().pendingCount).toBe(1);
+  });
+
+  test("a save that changes nothing writes nothing", async () => {
+    const { device, rodIds } = await createSyncFixture({ depthsIn: [30] });
+
+    device.rods.updateRod(rodIds[0], { depthIn: 30, notes: "", lengthFt: null });
+
+    expect(device.getSyncStatus().pendingCount).toBe(0);
+  });
+
+  test("a depth past the limit is refused", async () => {
+    const { appendRod } = await createSyncFixture();
+
+    expect(() => appendRod(1201)).toThrow(InvalidRecordError);
+  });
+});
+
+describe("a new bore", () => {
+  test("takes the last rod length used, also from another project", async () => {
+    const { device, boreLogId } = await createSyncFixture();
+    device.boreLogs.updateBoreLog(boreLogId, { rodLengthFt: 15 });
+
+    const newBore = createBoreFixture(device);
+
+    expect(device.boreLogs.getBoreLog(newBore.boreLogId).rodLengthFt).toBe(15);
+  });
+
+  test("takes a name that no other bore has", async () => {
+    const { device, projectId, boreLogId } = await createSyncFixture();
+    device.boreLogs.createBoreLog(projectId);
+    device.boreLogs.deleteBoreLog(boreLogId);
+
+    expect(device.boreLogs.createBoreLog(projectId).name).toBe("Bore 3");
+  });
+});
+
+test("a member cannot delete the project", async () => {
+  const { projectId, addTeammate } = await createSyncFixture();
+  const { teammateDevice } = await addTeammate();
+
+  expect(() => teammateDevice.projects.deleteProject(projectId)).toThrow(WriteForbiddenError);
+});
