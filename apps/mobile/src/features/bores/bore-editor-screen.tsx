@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
+import { RecordPhotos } from "../photos/record-photos";
 import { ReadOnlyMessage } from "../projects/components/read-only-message";
 import { RodsPanel } from "../rods/components/rods-panel";
 import { useIsShortScreen } from "../rods/use-is-short-screen";
@@ -48,6 +49,10 @@ function BoreEditor({
       )}
       {segment === "details" && (
         <ScrollScreen>
+          <RecordPhotos
+            parent={{ projectId: project.id, parentType: "bore", parentId: boreLog.id }}
+            isReadOnly={project.role === "unassigned"}
+          />
           <BoreSummary boreLog={boreLog} project={project} />
         </ScrollScreen>
       )}

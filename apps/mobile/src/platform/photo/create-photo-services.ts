@@ -1,5 +1,7 @@
+import { compressImage } from "./compress-image";
+import { imagePicker } from "./image-picker";
 import type { PhotoServices } from "./photo-services";
 
 export function createPhotoServices(): PhotoServices {
-  return {};
+  return { imagePicker, compressImage };
 }
