@@ -14,7 +14,8 @@ function isTouchable(element): boolean {
 }
 
 function getTouchableControl(label: string | RegExp) {
-  const control = screen.getAllByLabelText(label).at(-1);
+  const control = screen.queryAllByLabelText(label).at(-1);
+  if (!control) throw new Error(`No control is named ${label}`);
   if (!isTouchable(control)) throw new Error(`The control ${label} is disabled or ignores touches`);
   return control;
 }
