@@ -1,2 +1,14 @@
+export * from "./data/project-export";
+export * from "./data/timesheet-csv";
+export type { DateRange } from "./date-range";
 export * from "./drawings";
-export * from "./site-map";
+export type { ExportFile } from "./files";
+export { buildBoreLogPdf, listBoreLogPhotos, type BoreLogPdfInput } from "./pdf/bore-log";
+export * from "./pdf/close-out";
+export type { PdfDocument } from "./pdf/layout";
+export * from "./pdf/photo-budget";
+export type { PhotoDataUris } from "./pdf/photos";
+export * from "./pdf/timesheet-pdf";
+export * from "./sign-off";
+export { buildSiteMap, type SiteFeature, type SiteMap, type SitePath } from "./site-map";
+export { listTimesheetRows, type Timesheet, type TimesheetRow } from "./timesheet";

@@ -14,6 +14,8 @@ import type { PlanFeature, PlanPath, PlanSite } from "./drawings";
 
 const NEARBY_RADIUS_M = 30;
 
+export const GPS_DISCLAIMER = "GPS positions are not survey grade.";
+
 /** A bore with at least one waypoint. `id` is the bore log's. */
 export interface SitePath extends PlanPath {
   entity: "boreLog";
@@ -34,7 +36,7 @@ export interface SiteMap extends PlanSite {
 
 type FeatureMarker = Pick<SiteFeature, "id" | "entity" | "label" | "colorHex">;
 
-function listFeatureMarkers({ records }: ProjectSnapshot): FeatureMarker[] {
+export function listFeatureMarkers({ records }: ProjectSnapshot): FeatureMarker[] {
   return [
     ...records.utility.map(({ id, type }): FeatureMarker => ({
       id,
@@ -76,17 +78,15 @@ function buildProjectMap(snapshot: ProjectSnapshot): SiteMap {
   return { unit: snapshot.project.depthUnit, paths, features };
 }
 
-/**
- * Returns everything in a project that has a position. With `boreLogId`, returns that bore, the
- * utilities that it crosses, and the features within `NEARBY_RADIUS_M` of one of its waypoints.
- */
-export function buildSiteMap(snapshot: ProjectSnapshot, boreLogId?: string): SiteMap {
-  const projectMap = buildProjectMap(snapshot);
-  if (boreLogId === undefined) return projectMap;
-
+/** Keeps one bore, the utilities that it crosses, and the features within `NEARBY_RADIUS_M` of it. */
+export function selectBoreMap(
+  projectMap: SiteMap,
+  { records }: ProjectSnapshot,
+  boreLogId: string,
+): SiteMap {
   const paths = projectMap.paths.filter(({ id }) => id === boreLogId);
   const waypoints = paths.flatMap((path) => path.waypoints);
-  const crossedUtilityIds = snapshot.records.crossing
+  const crossedUtilityIds = records.crossing
     .filter((crossing) => crossing.boreLogId === boreLogId)
     .map(({ utilityId }) => utilityId);
   const features = projectMap.features.filter(
@@ -95,4 +95,10 @@ export function buildSiteMap(snapshot: ProjectSnapshot, boreLogId?: string): Sit
       waypoints.some((waypoint) => isPointWithinRadius(feature, waypoint, NEARBY_RADIUS_M)),
   );
   return { ...projectMap, paths, features };
+}
+
+/** Returns everything in a project that has a position or, with `boreLogId`, what concerns that bore. */
+export function buildSiteMap(snapshot: ProjectSnapshot, boreLogId?: string): SiteMap {
+  const projectMap = buildProjectMap(snapshot);
+  return boreLogId === undefined ? projectMap : selectBoreMap(projectMap, snapshot, boreLogId);
 }

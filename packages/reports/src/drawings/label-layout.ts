@@ -1,3 +1,4 @@
+import { estimateWidthEm } from "../text-width";
 import { createPolyline, createText, FONT_SIZE, type Shape, type TextStyle } from "./drawing";
 import {
   clampValue,
@@ -54,17 +55,9 @@ interface LabelCandidate {
   leader: Point[];
 }
 
-function estimateCharacterWidthEm(character: string): number {
-  if (/[ .,:'′ijlftrI-]/.test(character)) return 0.32;
-  if (/[mwMW@%]/.test(character) || character >= "\u2600") return 1;
-  return character === character.toLowerCase() ? 0.56 : 0.72;
-}
-
-/** Estimates the width of `text` at `FONT_SIZE`, erring wide: pure code has no font metrics. */
+/** Estimates the width of `text` at `FONT_SIZE`. */
 export function estimateTextWidth(text: string): number {
-  return (
-    FONT_SIZE * [...text].reduce((sum, character) => sum + estimateCharacterWidthEm(character), 0)
-  );
+  return FONT_SIZE * estimateWidthEm(text);
 }
 
 function truncateLabel(text: string): string {

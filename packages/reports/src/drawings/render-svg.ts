@@ -1,6 +1,6 @@
-import { cleanText } from "@rodbook/domain";
 import Mustache from "mustache";
 
+import { toSingleLine } from "../printable-text";
 import type { Drawing, Shape } from "./drawing";
 
 const SVG_TEMPLATE = `<svg xmlns="http://www.w3.org/2000/svg" width="{{width}}" height="{{height}}" viewBox="0 0 {{width}} {{height}}" font-family="'Source Sans 3', Helvetica, Arial, sans-serif">
@@ -8,9 +8,6 @@ const SVG_TEMPLATE = `<svg xmlns="http://www.w3.org/2000/svg" width="{{width}}" 
 <{{tagName}}{{#attributes}} {{name}}="{{value}}"{{/attributes}}>{{text}}</{{tagName}}>
 {{/elements}}
 </svg>`;
-
-/** Matches control characters and noncharacters, most of which XML forbids even when escaped. */
-const NON_XML_PATTERN = /[^\u0020-\uFFFD]/g;
 
 interface SvgElement {
   tagName: string;
@@ -22,7 +19,7 @@ function convertToElement(shape: Shape): SvgElement {
   const attributes = Object.entries(shape)
     .filter(([key, value]) => key !== "kind" && key !== "text" && value !== undefined)
     .map(([key, value]) => ({ name: key.replace(/[A-Z]/g, "-$&").toLowerCase(), value }));
-  const text = shape.kind === "text" ? cleanText(shape.text).replace(NON_XML_PATTERN, " ") : "";
+  const text = shape.kind === "text" ? toSingleLine(shape.text) : "";
   return { tagName: shape.kind, attributes, text };
 }
 

@@ -1,0 +1,34 @@
+import { formatCalendarDate, toCalendarDate } from "@rodbook/domain";
+
+/** `YYYY-MM-DD` dates, both included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+/** Returns the date of an ISO `timestamp` in the local time zone. */
+function toLocalDate(timestamp: string): string {
+  return toCalendarDate(Date.parse(timestamp));
+}
+
+/** A null `dateRange` includes every date. */
+export function isDateInRange(date: string, dateRange: DateRange | null): boolean {
+  return dateRange === null || (dateRange.from <= date && date <= dateRange.to);
+}
+
+export function isTimestampInRange(timestamp: string, dateRange: DateRange | null): boolean {
+  return dateRange === null || isDateInRange(toLocalDate(timestamp), dateRange);
+}
+
+/** Formats `Jan 4, 2027 to Jan 8, 2027`, or one date for a range of one day. */
+export function formatDateRange(
+  { from, to }: DateRange,
+  formatDate: (date: string) => string = formatCalendarDate,
+): string {
+  return from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+}
+
+/** Formats `2027-01-04 to 2027-01-08`, which sorts by date in a file name. */
+export function formatIsoDateRange(dateRange: DateRange): string {
+  return formatDateRange(dateRange, (date) => date);
+}

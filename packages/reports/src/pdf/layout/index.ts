@@ -1,0 +1,5 @@
+export * from "./blocks";
+export * from "./document";
+export * from "./fields";
+export * from "./page";
+export * from "./table";

@@ -1,0 +1,3 @@
+export { computeContentHash, type SignedContent } from "./content-hash";
+export * from "./sign-off-state";
+export * from "./signature-path";
