@@ -19,6 +19,12 @@ export function createCompanyOption(): Option {
   return new Option("--company <company>", "id or name").makeOptionMandatory();
 }
 
+export function createProjectOption(): Option {
+  return new Option("--project <id>", "project id, from list-projects")
+    .argParser((id) => id.trim().toLowerCase())
+    .makeOptionMandatory();
+}
+
 /** Returns a commander action that runs `operation` on the migrated database and prints its output. */
 export function createAction<Options>(
   operation: (database: Database, options: Options) => Promise<CommandOutput>,
@@ -28,7 +34,9 @@ export function createAction<Options>(
     try {
       await migrateDatabase(database);
       const { data, text } = await operation(database, options);
-      console.log(command.optsWithGlobals().json ? JSON.stringify(data) : text);
+      const output = command.optsWithGlobals().json ? JSON.stringify(data) : text;
+      // console.log appends a line feed, which after CSV's own would be an empty record.
+      console.log(output.replace(/\n$/, ""));
     } finally {
       await closeDatabase(database);
     }

@@ -1,4 +1,4 @@
-import { Option, type Command } from "commander";
+import type { Command } from "commander";
 
 import { resolveCompanyId, resolveUser } from "../accounts";
 import type { Database } from "../database/connection";
@@ -6,6 +6,7 @@ import { assignProject, listProjects, unassignProject } from "../projects/projec
 import {
   createAction,
   createCompanyOption,
+  createProjectOption,
   createUserOption,
   type CommandOutput,
 } from "./command-helpers";
@@ -14,12 +15,6 @@ import { formatTable } from "./format-table";
 interface AssignmentOptions {
   project: string;
   user: string;
-}
-
-function createProjectOption(): Option {
-  return new Option("--project <id>", "project id, from list-projects")
-    .argParser((id) => id.trim().toLowerCase())
-    .makeOptionMandatory();
 }
 
 async function runListProjects(
