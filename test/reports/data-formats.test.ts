@@ -153,7 +153,7 @@ describe("CSV", () => {
       user,
       entries,
       projects: [],
-      dateRange: { from: "2027-01-04", to: "2027-01-10" },
+      dateRange: { firstDate: "2027-01-04", lastDate: "2027-01-10" },
     });
 
     expect(parseCsv(file)).toMatchObject([

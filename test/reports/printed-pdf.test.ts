@@ -186,7 +186,7 @@ test("a timesheet of several pages has every entry exactly once", async () => {
     }),
   );
   const user = { name: "Crew Member", email: "crew@example.com", companyName: "Prairie Boring" };
-  const dateRange = { from: "2027-01-04", to: "2027-01-10" };
+  const dateRange = { firstDate: "2027-01-04", lastDate: "2027-01-10" };
 
   const pages = await printPages(buildTimesheetPdf({ user, dateRange, entries, projects: [] }));
 

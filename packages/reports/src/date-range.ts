@@ -1,10 +1,4 @@
-import { formatCalendarDate, toCalendarDate } from "@rodbook/domain";
-
-/** `YYYY-MM-DD` dates, both included. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
+import { formatCalendarDate, toCalendarDate, type DateRange } from "@rodbook/domain";
 
 /** Returns the date of an ISO `timestamp` in the local time zone. */
 function toLocalDate(timestamp: string): string {
@@ -13,7 +7,7 @@ function toLocalDate(timestamp: string): string {
 
 /** A null `dateRange` includes every date. */
 export function isDateInRange(date: string, dateRange: DateRange | null): boolean {
-  return dateRange === null || (dateRange.from <= date && date <= dateRange.to);
+  return dateRange === null || (dateRange.firstDate <= date && date <= dateRange.lastDate);
 }
 
 export function isTimestampInRange(timestamp: string, dateRange: DateRange | null): boolean {
@@ -22,10 +16,12 @@ export function isTimestampInRange(timestamp: string, dateRange: DateRange | nul
 
 /** Formats `Jan 4, 2027 to Jan 8, 2027`, or one date for a range of one day. */
 export function formatDateRange(
-  { from, to }: DateRange,
+  { firstDate, lastDate }: DateRange,
   formatDate: (date: string) => string = formatCalendarDate,
 ): string {
-  return from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+  return firstDate === lastDate
+    ? formatDate(firstDate)
+    : `${formatDate(firstDate)} to ${formatDate(lastDate)}`;
 }
 
 /** Formats `2027-01-04 to 2027-01-08`, which sorts by date in a file name. */

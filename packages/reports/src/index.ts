@@ -1,6 +1,5 @@
 export * from "./data/project-export";
 export * from "./data/timesheet-csv";
-export type { DateRange } from "./date-range";
 export * from "./drawings";
 export type { ExportFile } from "./files";
 export { buildBoreLogPdf, listBoreLogPhotos, type BoreLogPdfInput } from "./pdf/bore-log";

@@ -1,5 +1,6 @@
 import { cleanText } from "@rodbook/domain";
 
+const NON_ASCII_OR_CONTROL_PATTERN = /[^ -~]/;
 const UNPRINTABLE_PATTERN = /[^\t\n\r\u0020-\u007E\u00A0-\uFFFD]/g;
 
 /**
@@ -7,6 +8,8 @@ const UNPRINTABLE_PATTERN = /[^\t\n\r\u0020-\u007E\u00A0-\uFFFD]/g;
  * forbids most of them even when escaped, and a terminal would interpret them.
  */
 export function toPrintableText(text: string): string {
+  // Nearly every cell of a large export takes this path.
+  if (!NON_ASCII_OR_CONTROL_PATTERN.test(text)) return text;
   return cleanText(text).replace(UNPRINTABLE_PATTERN, " ");
 }
 

@@ -3,10 +3,8 @@ import {
   convertFromInches,
   findMarkingColor,
   formatLength,
-  formatNumber,
   getDistanceUnit,
   getLabel,
-  METERS_PER_INCH,
   roundTo,
   type BoreLog,
   type DepthUnit,
@@ -30,13 +28,10 @@ export function formatDiameter(diameterIn: number | null, unit: DepthUnit): stri
   return diameterIn === null ? null : formatLength(diameterIn, unit === "m" ? "m" : "in");
 }
 
-/** Formats `±13 ft` or `±3.8 m`, rounded up so that it never overstates the precision. */
-export function formatAccuracy(accuracyM: number | null, unit: DepthUnit): string {
+/** Formats `±3.8 m`, rounded up so that it never overstates the precision. */
+export function formatAccuracy(accuracyM: number | null): string {
   if (accuracyM === null) return "Unknown";
-  const distanceUnit = getDistanceUnit(unit);
-  const accuracy = convertFromInches(accuracyM / METERS_PER_INCH, distanceUnit);
-  const step = accuracy < 10 ? 0.1 : 1;
-  return `±${formatNumber(Math.ceil(roundTo(accuracy / step, 6)) * step)} ${distanceUnit}`;
+  return `±${(Math.ceil(roundTo(accuracyM * 10, 6)) / 10).toFixed(1)} m`;
 }
 
 export function getAreaUnit(unit: DepthUnit): string {

@@ -1,7 +1,7 @@
-import type { Photo, ProjectSnapshot } from "@rodbook/domain";
+import type { DateRange, Photo, ProjectSnapshot } from "@rodbook/domain";
 
 import { sortBy } from "./collections";
-import { isDateInRange, isTimestampInRange, type DateRange } from "./date-range";
+import { isDateInRange, isTimestampInRange } from "./date-range";
 
 export type SiteRecords = Pick<
   ProjectSnapshot["records"],

@@ -1,7 +1,13 @@
-import { computeEntryHours, type Project, type TimeEntry, type User } from "@rodbook/domain";
+import {
+  computeEntryHours,
+  type DateRange,
+  type Project,
+  type TimeEntry,
+  type User,
+} from "@rodbook/domain";
 
 import { sortBy } from "./collections";
-import { formatIsoDateRange, isDateInRange, type DateRange } from "./date-range";
+import { formatIsoDateRange, isDateInRange } from "./date-range";
 
 /** One user's time over a range of dates. */
 export interface Timesheet {

@@ -61,7 +61,8 @@ async function runExportTimesheets(
 ): Promise<CommandOutput> {
   if (from > to) throw new Error(`--from ${from} is after --to ${to}`);
   const companyId = await resolveCompanyId(database, company);
-  const rows = (await loadTimesheets(database, companyId, { from, to })).flatMap(listTimesheetRows);
+  const timesheets = await loadTimesheets(database, companyId, { firstDate: from, lastDate: to });
+  const rows = timesheets.flatMap(listTimesheetRows);
   return { data: rows, text: formatTimesheetCsv(rows) };
 }
 

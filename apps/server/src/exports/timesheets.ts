@@ -1,5 +1,5 @@
-import { readRecord, type RecordPayload } from "@rodbook/domain";
-import type { DateRange, Timesheet } from "@rodbook/reports";
+import { readRecord, type DateRange, type RecordPayload } from "@rodbook/domain";
+import type { Timesheet } from "@rodbook/reports";
 import { and, between, eq, not, sql } from "drizzle-orm";
 
 import type { Database } from "../database/connection";
@@ -29,7 +29,7 @@ export async function loadTimesheets(
         eq(records.companyId, companyId),
         eq(records.entity, "timeEntry"),
         not(records.deleted),
-        between(sql`${records.payload} ->> 'date'`, dateRange.from, dateRange.to),
+        between(sql`${records.payload} ->> 'date'`, dateRange.firstDate, dateRange.lastDate),
       ),
     )
     .groupBy(users.id, companies.id)

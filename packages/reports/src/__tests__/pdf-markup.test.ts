@@ -15,7 +15,7 @@ import { wrapText } from "../pdf/layout/text";
 import { createSnapshot } from "./fixtures";
 
 const COMMON_INPUT = { companyName: "Prairie Boring", photoDataUris: new Map() };
-const FRIDAY = { from: "2027-01-08", to: "2027-01-08" };
+const FRIDAY = { firstDate: "2027-01-08", lastDate: "2027-01-08" };
 /** One minute on either side of local midnight. */
 const LATE_THURSDAY = new Date(2027, 0, 7, 23, 59).toISOString();
 const EARLY_FRIDAY = new Date(2027, 0, 8, 0, 1).toISOString();
@@ -110,8 +110,8 @@ describe("bore log", () => {
   });
 
   test("rounds a waypoint's accuracy up", () => {
-    expect(readText(buildLog({ waypoint: [{ accuracyM: 3.8 }] }))).toContain(
-      "|41.587100|−93.625000|±13 ft|",
+    expect(readText(buildLog({ waypoint: [{ accuracyM: 3.81 }] }))).toContain(
+      "|41.587100|−93.625000|±3.9 m|",
     );
   });
 
@@ -289,7 +289,7 @@ describe("close-out", () => {
 
   test("rejects a reversed date range", () => {
     expect(() =>
-      buildCloseOut({}, { dateRange: { from: "2027-01-09", to: "2027-01-08" } }),
+      buildCloseOut({}, { dateRange: { firstDate: "2027-01-09", lastDate: "2027-01-08" } }),
     ).toThrow("is after");
   });
 });
@@ -357,7 +357,7 @@ test("a timesheet totals the hours within its dates by type", () => {
   };
   const document = buildTimesheetPdf({
     user: { name: "Crew Member", email: "crew@example.com", companyName: "Prairie Boring" },
-    dateRange: { from: "2027-03-08", to: "2027-03-14" },
+    dateRange: { firstDate: "2027-03-08", lastDate: "2027-03-14" },
     projects: [],
     entries: [
       { ...entry, date: "2027-03-14", start: "06:00", end: "14:30" },

@@ -1,7 +1,6 @@
 import {
   getLabel,
   RESTORATION_STATUS_LABELS,
-  roundTo,
   SURFACE_TYPE_LABELS,
   UTILITY_ALIGNMENT_LABELS,
   UTILITY_TYPE_LABELS,
@@ -17,7 +16,7 @@ import {
 import { computeArea, describeColor, getAreaUnit } from "../record-text";
 import { getCreationTime, type DatedRecord } from "../site-records";
 import type { DataColumn } from "./csv";
-import { createLengthColumn, FRACTION_DIGITS } from "./unit-columns";
+import { createLengthColumn, roundCellValue } from "./unit-columns";
 
 const COMMON_COLUMNS: DataColumn<DatedRecord & { notes: string }>[] = [
   ["Notes", ({ notes }) => notes],
@@ -73,7 +72,7 @@ export function listRestorationColumns(unit: DepthUnit): DataColumn<Restoration>
     createLengthColumn("Width", unit, ({ widthIn }) => widthIn),
     [
       `Area (${getAreaUnit(unit)})`,
-      (restoration) => roundTo(computeArea(restoration, unit), FRACTION_DIGITS),
+      (restoration) => roundCellValue(computeArea(restoration, unit)),
     ],
     ["Status", ({ status }) => getLabel(RESTORATION_STATUS_LABELS, status)],
     ...COMMON_COLUMNS,

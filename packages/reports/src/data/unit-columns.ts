@@ -2,14 +2,18 @@ import {
   convertFromInches,
   getDistanceUnit,
   INCHES_PER_FOOT,
-  roundTo,
   type DepthUnit,
 } from "@rodbook/domain";
 
 import type { DataColumn } from "./csv";
 
-/** An inch is exactly 0.0254 m, so whole inches convert without loss. */
-export const FRACTION_DIGITS = 4;
+/**
+ * Rounds to 4 decimals, which holds whole inches exactly in meters. `roundTo` also corrects binary
+ * ties, at a cost that dominates a large export.
+ */
+export function roundCellValue(value: number): number {
+  return Math.round(value * 10_000) / 10_000;
+}
 
 /** Returns a column of plain numbers in `unit`, or in inches if `unit` is feet and inches. */
 export function createLengthColumn<Row>(
@@ -23,7 +27,7 @@ export function createLengthColumn<Row>(
     (row) => {
       const lengthIn = getLengthIn(row);
       if (lengthIn === null) return null;
-      return roundTo(convertFromInches(lengthIn, decimalUnit), FRACTION_DIGITS);
+      return roundCellValue(convertFromInches(lengthIn, decimalUnit));
     },
   ];
 }

@@ -1,7 +1,7 @@
-import { computeDrilledFt, type AnalyzedRod } from "@rodbook/domain";
+import { computeDrilledFt, type AnalyzedRod, type DateRange } from "@rodbook/domain";
 
 import type { BoreReport } from "../bore-reports";
-import { isDateInRange, isTimestampInRange, type DateRange } from "../date-range";
+import { isDateInRange, isTimestampInRange } from "../date-range";
 
 /** The part of a bore that a report covers. `waypoints` is limited to that part, and `analysis` is not. */
 export interface BoreExcerpt extends BoreReport {

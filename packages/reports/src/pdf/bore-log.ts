@@ -110,7 +110,7 @@ export function createBoreChapter(bore: BoreExcerpt, context: ReportContext): Ch
       // The signatures follow what they cover; GPS points and photos are not signed.
       createSignatureSection(bore.signOffStates, widthPx),
       createPlanSection(selectBoreMap(siteMap, snapshot, boreLog.id), widthPx, PLAN_HEIGHT_PX),
-      createWaypointSection(bore.waypoints, context),
+      createWaypointSection(bore.waypoints, widthPx),
       { title: "Photos", blocks: createPhotoBlocks(photos, photoDataUris, widthPx) },
     ],
   };

@@ -161,7 +161,7 @@ export function createCrossingSection(
 
 export function createWaypointSection(
   waypoints: readonly NumberedWaypoint[],
-  { unit, widthPx }: ReportContext,
+  widthPx: number,
 ): Section {
   const columns: TableColumn<NumberedWaypoint>[] = [
     { heading: "Point", getText: ({ seq }) => String(seq) },
@@ -171,7 +171,7 @@ export function createWaypointSection(
     {
       heading: "Accuracy",
       isNumeric: true,
-      getText: ({ accuracyM }) => formatAccuracy(accuracyM, unit),
+      getText: ({ accuracyM }) => formatAccuracy(accuracyM),
     },
     { heading: "Captured", getText: ({ capturedAt }) => formatTimestamp(capturedAt) },
     { heading: "Label", getText: ({ label }) => label },

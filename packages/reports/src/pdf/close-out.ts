@@ -1,12 +1,7 @@
-import type { Photo, ProjectSnapshot } from "@rodbook/domain";
+import type { DateRange, Photo, ProjectSnapshot } from "@rodbook/domain";
 
 import { listBoreReports } from "../bore-reports";
-import {
-  formatDateRange,
-  formatIsoDateRange,
-  isTimestampInRange,
-  type DateRange,
-} from "../date-range";
+import { formatDateRange, formatIsoDateRange, isTimestampInRange } from "../date-range";
 import { selectSiteRecords, sortPhotos, type SiteRecords } from "../site-records";
 import { isAbandoned, selectBoreExcerpt, type BoreExcerpt } from "./bore-excerpt";
 import { createBoreChapter } from "./bore-log";
@@ -53,8 +48,10 @@ interface SelectedRecords {
 }
 
 function selectByDate(snapshot: ProjectSnapshot, dateRange: DateRange | null): SelectedRecords {
-  if (dateRange && dateRange.from > dateRange.to) {
-    throw new RangeError(`dateRange.from ${dateRange.from} is after dateRange.to ${dateRange.to}`);
+  if (dateRange && dateRange.firstDate > dateRange.lastDate) {
+    throw new RangeError(
+      `dateRange.firstDate ${dateRange.firstDate} is after dateRange.lastDate ${dateRange.lastDate}`,
+    );
   }
   return {
     bores: listBoreReports(snapshot).flatMap((bore) => selectBoreExcerpt(bore, dateRange) ?? []),
@@ -144,7 +141,8 @@ export function buildCloseOutPdf(input: CloseOutPdfInput): PdfDocument {
   const context = createReportContext(input, selectPhotos(snapshot, datedRecords, sections));
 
   const subject = snapshot.project.name;
-  const documentName = dateRange && dateRange.from === dateRange.to ? "Daily report" : "Close-out";
+  const documentName =
+    dateRange && dateRange.firstDate === dateRange.lastDate ? "Daily report" : "Close-out";
   const dateText = dateRange ? formatDateRange(dateRange) : "Whole project";
   const letterhead = createLetterhead(
     { companyName, documentName, subject, dateText },

@@ -110,12 +110,12 @@ function describeRestoration(restoration: Restoration, unit: DepthUnit): FormCon
   };
 }
 
-function listPositionFields(recordId: string, { siteMap, unit }: ReportContext): Field[] {
+function listPositionFields(recordId: string, { siteMap }: ReportContext): Field[] {
   const feature = siteMap.features.find(({ id }) => id === recordId);
   if (!feature) return [];
   return [
     ["GPS (not survey grade)", formatCoordinatePair(feature)],
-    ["Accuracy", formatAccuracy(feature.accuracyM, unit)],
+    ["Accuracy", formatAccuracy(feature.accuracyM)],
   ];
 }
 

@@ -1,7 +1,7 @@
-import type { LocateTicket } from "@rodbook/domain";
+import type { DateRange, LocateTicket } from "@rodbook/domain";
 
 import { sortBy } from "../collections";
-import { formatDateRange, type DateRange } from "../date-range";
+import { formatDateRange } from "../date-range";
 import {
   COLUMN_GAP_PX,
   createFieldGrid,
@@ -43,7 +43,7 @@ export function createLetterhead(
 }
 
 function describeTicket({ ticketNumber, startDate, expiryDate }: LocateTicket): string {
-  return `${ticketNumber} (valid ${formatDateRange({ from: startDate, to: expiryDate })})`;
+  return `${ticketNumber} (valid ${formatDateRange({ firstDate: startDate, lastDate: expiryDate })})`;
 }
 
 /** Lays out the project's identifiers, and the 811 tickets that are valid on any day of `dateRange`. */
@@ -53,7 +53,7 @@ export function createProjectBlocks(
 ): Block[] {
   const tickets = sortBy(records.locateTicket, ({ startDate, id }) => `${startDate} ${id}`).filter(
     ({ startDate, expiryDate }) =>
-      !dateRange || (startDate <= dateRange.to && dateRange.from <= expiryDate),
+      !dateRange || (startDate <= dateRange.lastDate && dateRange.firstDate <= expiryDate),
   );
   return [
     ...createFieldGrid(

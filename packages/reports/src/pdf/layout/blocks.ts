@@ -2,7 +2,7 @@ import { chunk, sumBy } from "../../collections";
 import { renderDrawingSvg, type Drawing } from "../../drawings";
 import { toSingleLine } from "../../printable-text";
 import type { Block } from "./page";
-import { renderLines, TEXT_STYLES, wrapText, type TextStyleName } from "./text";
+import { renderLines, TEXT_STYLES, wrapParagraph, wrapText, type TextStyleName } from "./text";
 
 export const COLUMN_GAP_PX = 16;
 /** Long text is cut into blocks of this many lines, between which a page can break. */
@@ -35,7 +35,10 @@ function createLinesBlock(lines: readonly string[], style: TextStyleName): Block
 
 /** Wraps a name or other short `text` into one cell; its line breaks become spaces. */
 export function createTextCell(text: string, style: TextStyleName, widthPx: number): Cell {
-  const { html, heightPx } = createLinesBlock(wrapText(toSingleLine(text), style, widthPx), style);
+  const { html, heightPx } = createLinesBlock(
+    wrapParagraph(toSingleLine(text), style, widthPx),
+    style,
+  );
   return { html, heightPx, widthPx };
 }
 

@@ -22,10 +22,11 @@ export function estimateWidthPx(text: string, style: TextStyleName): number {
   return estimateWidthEm(text) * fontSizePx * (isBold ? BOLD_WIDTH_RATIO : 1);
 }
 
-function wrapParagraph(paragraph: string, style: TextStyleName, widthPx: number): string[] {
+/** Wraps printable text that has no line breaks. */
+export function wrapParagraph(paragraph: string, style: TextStyleName, widthPx: number): string[] {
   if (estimateWidthPx(paragraph, style) <= widthPx) return [paragraph];
 
-  const fragments = (paragraph.match(/ *[^ ]+/g) ?? []).flatMap((word) =>
+  const fragments = (paragraph.trimEnd().match(/ *[^ ]+/g) ?? []).flatMap((word) =>
     estimateWidthPx(word, style) <= widthPx ? [word] : (word.match(GRAPHEME_PATTERN) ?? []),
   );
   const lines = [""];
