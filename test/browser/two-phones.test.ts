@@ -6,6 +6,9 @@ import { DEV_USERS } from "@rodbook/dev/seed/logins";
 // The first page load bundles the app.
 jest.setTimeout(600_000);
 
+/** The space between the column titles and the keypad's title that holds no rows. */
+const TABLE_MARGINS_PX = 22;
+
 let browser;
 let preview;
 
@@ -54,6 +57,8 @@ test("two rows stay visible above the keypad at 360×640", async () => {
   await phone.pressControls(/^Maple Street/, /^Bores/, /^HH-3 to HH-4/);
 
   const rowBox = await phone.getControl(/^Rod 12,/).boundingBox();
-  const listBox = await phone.page.getByTestId("rod-list").boundingBox();
-  expect(listBox.height / rowBox.height).toBeGreaterThanOrEqual(2);
+  const headerBox = await phone.page.getByText("#", { exact: true }).boundingBox();
+  const keypadBox = await phone.page.getByText("Rod 13", { exact: true }).boundingBox();
+  const tableHeight = keypadBox.y - (headerBox.y + headerBox.height);
+  expect(tableHeight - TABLE_MARGINS_PX).toBeGreaterThanOrEqual(2 * rowBox.height);
 });

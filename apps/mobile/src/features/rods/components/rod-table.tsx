@@ -34,7 +34,6 @@ export function RodTable({ rods, unit, isWritable, keypadStore }: RodTableProps)
       <RodTableHeader />
       <LegendList
         ref={listRef}
-        testID="rod-list"
         data={rods}
         keyExtractor={(rod) => rod.id}
         renderItem={({ item }) => (
