@@ -85,14 +85,6 @@ export class Outbox {
     return counts;
   }
 
-  countProjectItems(projectId: string): number {
-    const [{ itemCount }] = this.database.selectRows<{ itemCount: number }>(
-      "SELECT count(*) AS itemCount FROM outbox WHERE project_id = ?",
-      [projectId],
-    );
-    return itemCount;
-  }
-
   /** Returns those of `recordIds` that have a waiting item. */
   findPendingRecordIds(recordIds: readonly string[]): Set<string> {
     const rows = this.database.selectRows<{ recordId: string }>(

@@ -32,11 +32,11 @@ function Page({ uri, pageIndex, pageWidth, pagePosition, zoom }: PageProps): Rea
       {uri ? (
         <PhotoImage uri={uri} contentFit="contain" />
       ) : (
-        <View aria-hidden={!zoom} className="flex-1 justify-center">
+        <View aria-hidden={!zoom} className="flex-1 justify-center pb-12">
           <EmptyState
             icon={PHOTO_STATE_STYLES.absent.icon}
             title="Not here yet"
-            description="Both phones need signal for it to arrive."
+            description="Both phones need signal."
           />
         </View>
       )}
