@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from "fflate";
+import { strToU8 } from "fflate";
 import sanitizeFilename from "sanitize-filename";
 
 import { toSingleLine } from "./printable-text";
@@ -38,19 +38,10 @@ export function buildFileName(nameParts: readonly string[], extension: string): 
   return `${sanitizeFilename(baseName) || "Export"}.${extension}`;
 }
 
-export function createTextFile(
+export function createExportFile(
   nameParts: readonly string[],
-  extension: "csv" | "geojson" | "kml",
-  text: string,
+  extension: keyof typeof MIME_TYPES,
+  bytes: Uint8Array,
 ): ExportFile {
-  const fileName = buildFileName(nameParts, extension);
-  return { fileName, mimeType: MIME_TYPES[extension], bytes: strToU8(text) };
-}
-
-export function createZipFile(
-  nameParts: readonly string[],
-  files: readonly ExportFile[],
-): ExportFile {
-  const bytes = zipSync(Object.fromEntries(files.map((file) => [file.fileName, file.bytes])));
-  return { fileName: buildFileName(nameParts, "zip"), mimeType: MIME_TYPES.zip, bytes };
+  return { fileName: buildFileName(nameParts, extension), mimeType: MIME_TYPES[extension], bytes };
 }

@@ -3,8 +3,8 @@ import path from "node:path";
 import { calendarDateSchema } from "@rodbook/domain";
 import {
   buildExportFiles,
+  encodeTimesheetCsv,
   EXPORT_FORMATS,
-  formatTimesheetCsv,
   listTimesheetRows,
   type ExportFormat,
 } from "@rodbook/reports";
@@ -63,7 +63,7 @@ async function runExportTimesheets(
   const companyId = await resolveCompanyId(database, company);
   const timesheets = await loadTimesheets(database, companyId, { firstDate: from, lastDate: to });
   const rows = timesheets.flatMap(listTimesheetRows);
-  return { data: rows, text: formatTimesheetCsv(rows) };
+  return { data: rows, text: Buffer.from(encodeTimesheetCsv(rows)).toString() };
 }
 
 export function registerExportCommands(program: Command): void {

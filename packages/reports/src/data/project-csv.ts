@@ -10,7 +10,7 @@ import {
 
 import { listBoreReports, type BoreReport } from "../bore-reports";
 import { groupBy, sortBy } from "../collections";
-import { createTextFile, type ExportFile } from "../files";
+import { createExportFile, type ExportFile } from "../files";
 import { GPS_DISCLAIMER, listFeatureMarkers } from "../site-map";
 import { selectSiteRecords, sortPhotos } from "../site-records";
 import {
@@ -20,7 +20,7 @@ import {
   SIGN_OFF_COLUMNS,
   type BoreChild,
 } from "./bore-columns";
-import { formatCsv, type DataColumn } from "./csv";
+import { encodeCsv, type DataColumn } from "./csv";
 import {
   FILE_COLUMNS,
   listProjectColumns,
@@ -50,7 +50,7 @@ function createCsvFile<Row>(
   rows: readonly Row[],
   columns: readonly DataColumn<Row>[],
 ): ExportFile {
-  return createTextFile([name], "csv", formatCsv(rows, columns));
+  return createExportFile([name], "csv", encodeCsv(rows, columns));
 }
 
 /** Returns the columns that name the record to which a waypoint or photo belongs. */

@@ -1,6 +1,7 @@
 import type { ProjectSnapshot } from "@rodbook/domain";
+import { strToU8, zipSync } from "fflate";
 
-import { createTextFile, createZipFile, type ExportFile } from "../files";
+import { createExportFile, type ExportFile } from "../files";
 import { formatGeoJson } from "./geojson";
 import { formatKml } from "./kml";
 import { buildCsvFiles } from "./project-csv";
@@ -11,12 +12,15 @@ export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export function buildExportFiles(snapshot: ProjectSnapshot, format: ExportFormat): ExportFile[] {
   if (format === "csv") return buildCsvFiles(snapshot);
   const text = format === "kml" ? formatKml(snapshot) : formatGeoJson(snapshot);
-  return [createTextFile([snapshot.project.name], format, text)];
+  return [createExportFile([snapshot.project.name], format, strToU8(text))];
 }
 
 /** Returns the export as one file, as a share sheet requires: a ZIP if the format has several. */
 export function buildSingleExportFile(snapshot: ProjectSnapshot, format: ExportFormat): ExportFile {
   const files = buildExportFiles(snapshot, format);
   if (files.length === 1) return files[0];
-  return createZipFile([snapshot.project.name, format.toUpperCase()], files);
+  const archive = zipSync(
+    Object.fromEntries(files.map(({ fileName, bytes }) => [fileName, bytes])),
+  );
+  return createExportFile([snapshot.project.name, format.toUpperCase()], "zip", archive);
 }

@@ -1,17 +1,17 @@
 import { getLabel, TIME_ENTRY_TYPE_LABELS } from "@rodbook/domain";
 
-import { createTextFile, type ExportFile } from "../files";
+import { createExportFile, type ExportFile } from "../files";
 import {
   listTimesheetNameParts,
   listTimesheetRows,
   type Timesheet,
   type TimesheetRow,
 } from "../timesheet";
-import { formatCsv } from "./csv";
+import { encodeCsv } from "./csv";
 
-/** Formats the rows of any number of timesheets as one table. */
-export function formatTimesheetCsv(rows: readonly TimesheetRow[]): string {
-  return formatCsv(rows, [
+/** Encodes the rows of any number of timesheets as one table. */
+export function encodeTimesheetCsv(rows: readonly TimesheetRow[]): Uint8Array {
+  return encodeCsv(rows, [
     ["Employee", ({ userName }) => userName],
     ["Email", ({ userEmail }) => userEmail],
     ["Date", ({ date }) => date],
@@ -28,6 +28,6 @@ export function formatTimesheetCsv(rows: readonly TimesheetRow[]): string {
 }
 
 export function buildTimesheetCsv(timesheet: Timesheet): ExportFile {
-  const text = formatTimesheetCsv(listTimesheetRows(timesheet));
-  return createTextFile(listTimesheetNameParts(timesheet), "csv", text);
+  const bytes = encodeTimesheetCsv(listTimesheetRows(timesheet));
+  return createExportFile(listTimesheetNameParts(timesheet), "csv", bytes);
 }
