@@ -18,7 +18,6 @@ const TRANSFORMED_PACKAGES = [
   "d3-",
   "internmap",
   "@noble",
-  "@placemarkio",
 ];
 
 const sharedConfig = {

@@ -6,6 +6,9 @@ const isDevelopment = process.env.APP_VARIANT === "development";
 const applicationId = isDevelopment ? "com.rodbook.app.development" : "com.rodbook.app";
 /** Optional. An Android build without it shows the plan view in place of the map. */
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY?.trim();
+/** Share links are served by the API's host. They open the app only over https. */
+const apiUrl = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? "");
+const linkHosts = apiUrl?.protocol === "https:" ? [apiUrl.hostname] : [];
 
 const config: ExpoConfig = {
   name: isDevelopment ? "Rodbook Dev" : "Rodbook",
@@ -15,8 +18,20 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: applicationId, supportsTablet: false },
-  android: { package: applicationId },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: false,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: applicationId,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/s/" }],
+    })),
+  },
   plugins: [
     "expo-router",
     "expo-background-task",

@@ -11,10 +11,16 @@ import { addLargeTextControl } from "./large-text";
 import { createPreviewCoreServices } from "./services/core";
 import { createPreviewPhotoServices } from "./services/photo";
 import { createPreviewLocationServices } from "./services/location";
+import { createPreviewDocumentServices } from "./services/document";
+import { createPreviewLinkServices } from "./services/link";
+import { createPreviewReportServices } from "./services/report";
 
 async function startPreview(): Promise<void> {
   const services: PlatformServices = {
     ...(await createPreviewCoreServices(new FakeNetwork())),
+    ...createPreviewReportServices(),
+    ...createPreviewLinkServices(),
+    ...createPreviewDocumentServices(),
     ...createPreviewLocationServices(),
     ...createPreviewPhotoServices(),
   };

@@ -13,12 +13,18 @@ import type { SeedProjects } from "./seed-context";
 import { seedWaypoints } from "./waypoints";
 import { seedTimeEntries } from "./time-entries";
 import { seedPhotos } from "./photos";
+import { seedSiteRecords } from "./site-records";
+import { seedCrossings } from "./crossings";
+import { seedDocuments } from "./documents";
 
 async function seedJobs(account: Account): Promise<SeedProjects> {
   const context = { account, projects: seedProjects(account.store) };
   seedBores(context);
   seedWaypoints(context);
   seedTimeEntries(context);
+  await seedSiteRecords(context);
+  seedCrossings(context);
+  await seedDocuments(context);
   await seedPhotos(context);
 
   await account.sync.syncNow();

@@ -10,6 +10,7 @@ export * from "./components/input";
 export * from "./components/list-row";
 export * from "./components/list-screen";
 export * from "./components/message";
+export * from "./components/modal";
 export * from "./components/overlay-host";
 export * from "./components/progress-bar";
 export * from "./components/scroll-screen";

@@ -10,6 +10,9 @@ import { TestDevice } from "../test-device";
 import { createTestCoreServices } from "./core-services";
 import { createTestPhotoServices } from "./photo-services";
 import { createTestLocationServices } from "./location-services";
+import { createTestDocumentServices } from "./document-services";
+import { createTestLinkServices } from "./link-services";
+import { createTestReportServices } from "./report-services";
 
 const ROUTES_DIRECTORY = join(dirname(require.resolve("@rodbook/mobile/package.json")), "app");
 
@@ -17,6 +20,9 @@ const ROUTES_DIRECTORY = join(dirname(require.resolve("@rodbook/mobile/package.j
 export class TestPhone extends TestDevice {
   readonly platformServices = {
     ...createTestCoreServices(this),
+    ...createTestReportServices(this),
+    ...createTestLinkServices(this),
+    ...createTestDocumentServices(this),
     ...createTestLocationServices(this),
     ...createTestPhotoServices(this),
   };

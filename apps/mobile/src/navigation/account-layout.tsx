@@ -2,6 +2,9 @@ import { OverlayHost } from "@rodbook/ui";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { DocumentTasks } from "../features/documents/components/document-tasks";
+import { CaptureRecovery } from "../features/photos/components/capture-recovery";
+import { PendingLinkOpener } from "../features/shares/components/pending-link-opener";
 import { AccountProvider } from "../state/account-context";
 import { useSessionState } from "../state/app-context";
 import { useHeaderOptions } from "./use-header-options";
@@ -18,6 +21,9 @@ export function AccountLayout(): ReactNode {
         <Stack screenOptions={headerOptions}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Back" }} />
         </Stack>
+        <CaptureRecovery />
+        <DocumentTasks />
+        <PendingLinkOpener />
       </OverlayHost>
     </AccountProvider>
   );

@@ -30,8 +30,10 @@ export class ProjectRepository extends Repository {
     return this.store.database
       .selectRows<{ payload: string; lastActivityAt: string; pendingCount: number }>(
         `SELECT payload,
-           (SELECT max(updated_at) FROM records WHERE project_id = project.id) AS lastActivityAt,
-           (SELECT count(*) FROM outbox WHERE project_id = project.id) + coalesce(uploadCount, 0) AS pendingCount
+           (SELECT max(updated_at) FROM records WHERE project_id = project.id AND entity <> 'timeEntry')
+             AS lastActivityAt,
+           (SELECT count(*) FROM outbox WHERE project_id = project.id AND entity <> 'timeEntry')
+             + coalesce(uploadCount, 0) AS pendingCount
          FROM records AS project
          LEFT JOIN (SELECT project_id, count(*) AS uploadCount FROM waiting_uploads GROUP BY project_id)
            USING (project_id)

@@ -17,6 +17,8 @@ export const ACCOUNT_MIGRATIONS: readonly string[] = [
   CREATE INDEX records_by_entity ON records (entity, project_id, deleted);
   CREATE INDEX records_by_parent ON records (parent_id, entity, deleted, sort_key);
   CREATE INDEX records_by_update ON records (project_id, updated_at);
+  CREATE INDEX time_entries_by_date ON records (entity, deleted, json_extract(payload, '$.date'))
+    WHERE entity = 'timeEntry';
 
   CREATE TABLE outbox (
     position INTEGER PRIMARY KEY,

@@ -4,7 +4,9 @@ import { compareBySortKey } from "./sort-key";
 
 /** Sorts the live rods of one bore and numbers them 1..n. */
 export function numberRods(rods: readonly Rod[]): NumberedRod[] {
-  return [...rods].sort(compareBySortKey).map((rod, index) => ({ ...rod, number: index + 1 }));
+  return [...rods]
+    .sort(compareBySortKey)
+    .map((rod, index) => Object.assign({}, rod, { number: index + 1 }));
 }
 
 /**

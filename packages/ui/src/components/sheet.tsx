@@ -1,22 +1,12 @@
-import { createModal } from "@gluestack-ui/core/modal/creator";
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, IconButton } from "./button";
+import { Modal } from "./modal";
 import { Text } from "./text";
-
-const Modal = createModal({
-  Root: View,
-  Backdrop: Pressable,
-  Content: View,
-  Body: ScrollView,
-  CloseButton: Pressable,
-  Footer: View,
-  Header: View,
-});
 
 interface SheetProps {
   title: string;

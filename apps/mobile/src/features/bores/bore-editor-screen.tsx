@@ -6,6 +6,8 @@ import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
 import { RecordPhotos } from "../photos/record-photos";
 import { ReadOnlyMessage } from "../projects/components/read-only-message";
+import { BoreReportButton } from "../reports/components/bore-report-button";
+import { SignOffSection } from "../sign-offs/components/sign-off-section";
 import { RodsPanel } from "../rods/components/rods-panel";
 import { useIsShortScreen } from "../rods/use-is-short-screen";
 import { useKeypadState, useKeypadStore } from "../rods/use-keypad-store";
@@ -27,7 +29,9 @@ function BoreEditor({
 
   return (
     <View className="flex-1">
-      <ScreenHeader title={boreLog.name} />
+      <ScreenHeader title={boreLog.name}>
+        <BoreReportButton boreLog={boreLog} project={project} />
+      </ScreenHeader>
       {!isCompact && (
         <View className="gap-2 px-4 pt-1 pb-2">
           <SegmentedControl
@@ -54,6 +58,7 @@ function BoreEditor({
             isReadOnly={project.role === "unassigned"}
           />
           <BoreSummary boreLog={boreLog} project={project} />
+          <SignOffSection boreLog={boreLog} project={project} />
         </ScrollScreen>
       )}
     </View>

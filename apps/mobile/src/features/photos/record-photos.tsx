@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useRepository } from "../../state/account-context";
 import { PhotoGrid } from "./components/photo-grid";
 import type { PhotoEditor } from "./photo-editor";
-import { useCaptureRecovery } from "./use-capture-recovery";
 import { usePhotos } from "./use-photos";
 
 interface RecordPhotosProps {
@@ -16,7 +15,6 @@ interface RecordPhotosProps {
 export function RecordPhotos({ parent, isReadOnly }: RecordPhotosProps): ReactNode {
   const photoRepository = useRepository(PhotoRepository);
   const photos = usePhotos(parent.parentId);
-  useCaptureRecovery();
 
   const editor: PhotoEditor = {
     captureTarget: { parent },

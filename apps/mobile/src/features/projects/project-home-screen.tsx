@@ -5,6 +5,11 @@ import type { ReactNode } from "react";
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
 import { BoresSectionRow } from "../bores/components/bores-section-row";
+import { ProjectTotals } from "../bores/components/project-totals";
+import { FilesSectionRow } from "../documents/components/files-section-row";
+import { SiteSectionRows } from "../site-records/components/site-section-rows";
+import { TicketWarning } from "../tickets/components/ticket-warning";
+import { TicketsSectionRow } from "../tickets/components/tickets-section-row";
 import { ReadOnlyMessage } from "./components/read-only-message";
 import { useProject } from "./use-projects";
 
@@ -15,6 +20,13 @@ export function ProjectHomeScreen({ projectId }: { projectId: string }): ReactNo
   return (
     <ScrollScreen>
       <ScreenHeader title={project.name}>
+        {project.role === "owner" && (
+          <IconButton
+            icon="share-variant-outline"
+            label="Share project"
+            onPress={() => router.navigate(`/project-share/${projectId}`)}
+          />
+        )}
         <IconButton
           icon="cog-outline"
           label="Project settings"
@@ -22,14 +34,25 @@ export function ProjectHomeScreen({ projectId }: { projectId: string }): ReactNo
         />
       </ScreenHeader>
       <ReadOnlyMessage project={project} />
+      <TicketWarning project={project} />
+      <ProjectTotals project={project} />
       <RowGroup>
         <BoresSectionRow project={project} />
+        <SiteSectionRows project={project} />
+        <FilesSectionRow project={project} />
+        <TicketsSectionRow project={project} />
       </RowGroup>
       <Button
         label="Project map"
         variant="card"
         icon="map-outline"
         onPress={() => router.navigate(`/project-map/${projectId}`)}
+      />
+      <Button
+        label="Export project"
+        variant="card"
+        icon="file-export-outline"
+        onPress={() => router.navigate(`/project-export/${projectId}`)}
       />
     </ScrollScreen>
   );

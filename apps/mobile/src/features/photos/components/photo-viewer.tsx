@@ -1,7 +1,6 @@
-import { createModal } from "@gluestack-ui/core/modal/creator";
-import { Button, IconButton, Text } from "@rodbook/ui";
+import { Button, IconButton, Modal, Text } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { DisplayedPhoto, PhotoEditor } from "../photo-editor";
@@ -9,18 +8,6 @@ import { useDeletePhoto } from "../use-delete-photo";
 import { CaptionSheet } from "./caption-sheet";
 import { PhotoDetails } from "./photo-details";
 import { PhotoPager } from "./photo-pager";
-
-// Not a route, because a form's staged photos are its own state. Not a native modal, which would
-// cover sheets and toasts.
-const Modal = createModal({
-  Root: View,
-  Backdrop: Pressable,
-  Content: View,
-  Body: ScrollView,
-  CloseButton: Pressable,
-  Footer: View,
-  Header: View,
-});
 
 interface PhotoViewerProps {
   photos: readonly DisplayedPhoto[];

@@ -1,0 +1,6 @@
+import type { ProjectWithRole } from "@rodbook/client/projects";
+import type { ReactNode } from "react";
+
+export function SiteSectionRows(props: { project: ProjectWithRole }): ReactNode {
+  return null;
+}

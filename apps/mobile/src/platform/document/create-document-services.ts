@@ -1,0 +1,5 @@
+import type { DocumentServices } from "./document-services";
+
+export function createDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LinkServices } from "./link-services";
+
+export function createLinkServices(): LinkServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReportServices } from "./report-services";
+
+export function createReportServices(): ReportServices {
+  return {};
+}

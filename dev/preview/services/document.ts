@@ -1,0 +1,5 @@
+import type { DocumentServices } from "@rodbook/mobile/src/platform/document/document-services";
+
+export function createPreviewDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LinkServices } from "@rodbook/mobile/src/platform/link/link-services";
+
+export function createPreviewLinkServices(): LinkServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SeedContext } from "./seed-context";
+
+export function seedCrossings(context: SeedContext): void {}

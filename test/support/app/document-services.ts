@@ -1,0 +1,5 @@
+import type { TestDevice } from "../test-device";
+
+export function createTestDocumentServices(device: TestDevice) {
+  return {};
+}
