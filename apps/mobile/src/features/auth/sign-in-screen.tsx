@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Button, Icon, IconButton, Message, ScrollScreen, Text } from "@rodbook/ui";
+import { Button, IconButton, Message, ScrollScreen, Text } from "@rodbook/ui";
 import { useMutation } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
@@ -38,9 +39,11 @@ export function SignInScreen(): ReactNode {
     <View className="flex-1" style={{ paddingTop: insets.top }}>
       <ScrollScreen>
         <View className="items-center gap-1 pt-10 pb-4">
-          <View className="mb-3 size-20 items-center justify-center rounded-3xl bg-primary">
-            <Icon name="chart-timeline-variant" color="primary-foreground" size={48} />
-          </View>
+          <Image
+            aria-hidden
+            source={require("../../../assets/logo.png")}
+            style={{ width: 88, height: 88, marginBottom: 12 }}
+          />
           <Text role="heading" variant="display">
             Rodbook
           </Text>
