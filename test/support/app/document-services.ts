@@ -1,5 +1,22 @@
+import { readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+
 import type { TestDevice } from "../test-device";
 
+/** Returns a mock that appends `{ fileName, mimeType, bytes }` to `files` for each call. */
+function createFileRecorder(files) {
+  return jest.fn(async ({ uri, fileName, mimeType }) => {
+    files.push({ fileName, mimeType, bytes: readFileSync(fileURLToPath(uri)) });
+  });
+}
+
 export function createTestDocumentServices(device: TestDevice) {
-  return {};
+  const sharedFiles = [];
+  const openedFiles = [];
+  return {
+    sharedFiles,
+    openedFiles,
+    shareFile: createFileRecorder(sharedFiles),
+    openFile: createFileRecorder(openedFiles),
+  };
 }

@@ -1,5 +1,6 @@
 import type { DocumentServices } from "./document-services";
+import { openFile, shareFile } from "./outgoing-files";
 
 export function createDocumentServices(): DocumentServices {
-  return {};
+  return { shareFile, openFile };
 }

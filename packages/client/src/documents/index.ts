@@ -1,0 +1,1 @@
+export { toDiskName } from "./file-names";
