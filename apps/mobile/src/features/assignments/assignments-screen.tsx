@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { ScreenHeader } from "../../components/screen-header";
+import { useToday } from "../../state/use-today";
 import { DaySection } from "./components/day-section";
 import { MonthCalendar } from "./components/month-calendar";
 import { WeekTotals } from "./components/week-totals";
-import { useToday } from "./use-today";
 
 export function AssignmentsScreen(): ReactNode {
   const today = useToday();

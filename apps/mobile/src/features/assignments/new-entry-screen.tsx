@@ -4,10 +4,10 @@ import { useState, type ReactNode } from "react";
 
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
+import { useToday } from "../../state/use-today";
 import { EntryFormScreen } from "./components/entry-form-screen";
 import { entryFormSchema } from "./entry-form-schema";
 import { getNewEntryValues } from "./entry-form-values";
-import { useToday } from "./use-today";
 
 /** A missing or invalid `requestedDate` means today. */
 export function NewEntryScreen({ requestedDate }: { requestedDate?: string }): ReactNode {

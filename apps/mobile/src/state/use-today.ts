@@ -2,7 +2,7 @@ import { toCalendarDate } from "@rodbook/domain";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-import { useAccount } from "../../state/account-context";
+import { useAccount } from "./account-context";
 
 /** Polling also notices a changed clock or time zone, which a timer set for midnight would miss. */
 const POLL_INTERVAL_MS = 10_000;
