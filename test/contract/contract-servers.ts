@@ -1,5 +1,3 @@
-import { addMediaReferences } from "@rodbook/server/media-references";
-
 import { startFakeServer, type FakeServer } from "../fake-server";
 import {
   assignTestProject,
@@ -7,8 +5,8 @@ import {
   disableTestUser,
   expireRefreshTokens,
   expireSessionTokens,
+  expireShare,
   getTestServerUrl,
-  openTestDatabase,
   unassignTestProject,
   type TestUser,
   type TestUserOptions,
@@ -23,10 +21,10 @@ export interface ContractServer extends Pick<FakeServer, "url" | "close"> {
   disableUser(userId: string): void | Promise<void>;
   expireSessionTokens(userId: string): void | Promise<void>;
   expireRefreshTokens(userId: string): void | Promise<void>;
-  addMediaReference(recordId: string, sourceRecordId: string): void | Promise<void>;
+  expireShare(shareId: string): void | Promise<void>;
 }
 
-async function getRealServer(): Promise<ContractServer> {
+export function getRealServer(): ContractServer {
   return {
     url: getTestServerUrl(),
     addUser: createTestUser,
@@ -35,8 +33,7 @@ async function getRealServer(): Promise<ContractServer> {
     disableUser: disableTestUser,
     expireSessionTokens,
     expireRefreshTokens,
-    addMediaReference: (recordId, sourceRecordId) =>
-      addMediaReferences(openTestDatabase(), [{ recordId, sourceRecordId }]),
+    expireShare,
     // Jest's global teardown stops this server.
     close: async () => {},
   };

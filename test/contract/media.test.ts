@@ -14,7 +14,10 @@ describeContract((server) => {
       await fixture.owner.pushRecord(record);
       return record;
     }
-    const photo = await addRecord("photo");
+    const photo = await addRecord("photo", {
+      parentType: "bore",
+      parentId: fixture.bore.payload.id,
+    });
     return { ...fixture, ...createMediaClient(server.url, fixture.owner), photo, addRecord };
   }
 
@@ -178,11 +181,13 @@ describeContract((server) => {
     expect((await getMedia(file)).body).toBe("hello");
   });
 
-  describe("a record that refers to another's bytes", () => {
+  describe("a cloned photo", () => {
     async function createClone(source) {
-      const clone = await createFixture();
-      await server.addMediaReference(clone.photo.payload.id, source.photo.payload.id);
-      return clone;
+      const { token } = await source.owner.createShare(source.projectId);
+      const owner = await signInNewUser(server, { companyId: source.owner.companyId });
+      const projectId = await owner.cloneShare(token);
+      const photo = (await owner.pullPage()).records.find(({ entity }) => entity === "photo");
+      return { ...createMediaClient(server.url, owner), owner, projectId, photo };
     }
 
     test("serves bytes that arrive later", async () => {

@@ -20,6 +20,7 @@ import {
   parsePushBody,
   RECORD_ENVELOPE_BYTES,
   type Assignment,
+  type RecordWrite,
   type ReferenceTarget,
   type Role,
   type UserAccess,
@@ -52,8 +53,20 @@ export class FakeRecords {
   private readonly versions: StoredVersion[] = [];
   private lastSequence = 0;
 
-  getRecord(id: string): RecordPayload | undefined {
-    return this.recordsById.get(id)?.payload;
+  findRecord(id: string): SyncRecord | undefined {
+    return this.recordsById.get(id);
+  }
+
+  isReserved(id: string): boolean {
+    return this.reservationsById.has(id);
+  }
+
+  /** Returns the records, deleted ones included, that the project's members share. */
+  listProjectRecords(projectId: string): StoredRecord[] {
+    return [...this.recordsById.values()].filter((record) => {
+      const scope = getRecordScope(record);
+      return scope.projectId === projectId && !scope.isPrivate;
+    });
   }
 
   findVisibleRecord(userId: string, id: string): SyncRecord | undefined {
@@ -82,9 +95,8 @@ export class FakeRecords {
 
     this.putRecord(assignment.userId, buildMemberRecord(assignment, isAssigned, membership));
     if (!isAssigned) return;
-    for (const record of [...this.recordsById.values()]) {
-      const { projectId, isPrivate } = getRecordScope(record);
-      if (projectId === assignment.projectId && !isPrivate) this.putRecord(record.authorId, record);
+    for (const record of this.listProjectRecords(assignment.projectId)) {
+      this.putRecord(record.authorId, record);
     }
   }
 
@@ -97,12 +109,16 @@ export class FakeRecords {
       nowMs: Date.now(),
     };
     const { results, writes } = decidePush(state, parsePushBody(body));
+    this.applyWrites(user, writes);
+    return results;
+  }
+
+  applyWrites(user: TestUser, writes: readonly Required<RecordWrite>[]): void {
     const receivedAt = new Date().toISOString();
     for (const { record, action, version } of writes) {
       if (action !== "none") this.putRecord(user.id, record);
       this.versions.push({ ...record, ...version, userName: user.name, receivedAt });
     }
-    return results;
   }
 
   pullPage(

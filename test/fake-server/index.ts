@@ -12,7 +12,8 @@ import type { TestUser, TestUserOptions } from "../support/server/test-user";
 import { FakeAccounts } from "./fake-accounts";
 import { FakeMedia } from "./fake-media";
 import { FakeRecords } from "./fake-records";
-import { readRequest, routeRequest, type FakeRequest } from "./routes";
+import { FakeShares } from "./fake-shares";
+import { getSuccessStatus, readRequest, routeRequest, type FakeRequest } from "./routes";
 
 /**
  * - `slow` handles a request at once and replies after `slowDelayMs` of real time.
@@ -36,8 +37,7 @@ export interface FakeServer {
   listRecords(entity: string): RecordPayload[];
   /** Stores `record` without validation, as a newer server version could. */
   putRecord(userId: string, record: SyncRecord): void;
-  /** Points a media record at the bytes of another, as a clone does. */
-  addMediaReference(recordId: string, sourceRecordId: string): void;
+  expireShare(shareId: string): void;
   setMode(mode: FakeServerMode): void;
   close(): Promise<void>;
 }
@@ -61,6 +61,7 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
   const accounts = new FakeAccounts();
   const records = new FakeRecords();
   const media = new FakeMedia(records);
+  const shares = new FakeShares(records, media);
   const requests: FakeRequest[] = [];
   let mode: FakeServerMode = "normal";
 
@@ -75,12 +76,12 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
 
     let body: object | undefined;
     try {
-      body = await routeRequest({ accounts, records, media }, request, message);
+      body = await routeRequest({ accounts, records, media, shares }, request, message);
     } finally {
       if (mode === "slow") await delay(slowDelayMs, undefined, { ref: false });
     }
     if (body instanceof Readable) sendBytes(response, await buffer(body));
-    else if (body) sendJson(response, 200, body);
+    else if (body) sendJson(response, getSuccessStatus(request), body);
     else response.writeHead(204).end();
   }
 
@@ -103,10 +104,10 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
     disableUser: (userId) => accounts.disableUser(userId),
     expireSessionTokens: (userId) => accounts.expireTokens(userId, "session"),
     expireRefreshTokens: (userId) => accounts.expireTokens(userId, "refresh"),
-    getRecord: (id) => records.getRecord(id),
+    getRecord: (id) => records.findRecord(id)?.payload,
     listRecords: (entity) => records.listRecords(entity),
     putRecord: (userId, record) => records.putRecord(userId, record),
-    addMediaReference: (recordId, sourceRecordId) => media.addReference(recordId, sourceRecordId),
+    expireShare: (shareId) => shares.expireShare(shareId),
     setMode: (nextMode) => {
       mode = nextMode;
     },

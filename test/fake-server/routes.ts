@@ -3,6 +3,7 @@ import { buffer } from "node:stream/consumers";
 import { gunzipSync } from "node:zlib";
 
 import {
+  cloneBodySchema,
   idSchema,
   loginRequestSchema,
   logoutRequestSchema,
@@ -12,16 +13,20 @@ import {
 } from "@rodbook/domain";
 import { ApiError, parseInput, readBearerToken } from "@rodbook/server/protocol";
 
+import type { TestUser } from "../support/server/test-user";
 import type { FakeAccounts } from "./fake-accounts";
 import type { FakeMedia } from "./fake-media";
 import type { FakeRecords } from "./fake-records";
+import type { FakeShares } from "./fake-shares";
 
 const MEDIA_ROUTE_PATTERN = /^(?:GET|PUT) \/media\/(.+)$/;
+const RESOURCE_PATH_PATTERN = /^\/(\w+)\/([^/]+)(\/\w+)?$/;
 
 export interface FakeStores {
   accounts: FakeAccounts;
   records: FakeRecords;
   media: FakeMedia;
+  shares: FakeShares;
 }
 
 export interface FakeRequest {
@@ -59,9 +64,14 @@ export async function readRequest(message: IncomingMessage): Promise<FakeRequest
   };
 }
 
-/** Returns the JSON or stream of a 200 reply or undefined for a 204, or throws an `ApiError`. */
+/** Returns the status of a successful reply that has a body. */
+export function getSuccessStatus({ method, path }: FakeRequest): number {
+  return method === "POST" && path.endsWith("/shares") ? 201 : 200;
+}
+
+/** Returns the JSON or stream of a reply or undefined for a 204, or throws an `ApiError`. */
 export async function routeRequest(
-  { accounts, records, media }: FakeStores,
+  { accounts, records, media, shares }: FakeStores,
   { method, path, query, headers, body }: FakeRequest,
   message: IncomingMessage,
 ): Promise<object | undefined> {
@@ -101,10 +111,27 @@ export async function routeRequest(
     return media.handleRequest(user.id, decodeURIComponent(mediaKey), message);
   }
 
-  const recordId = /^GET \/records\/([^/]+)\/versions$/.exec(route)?.[1];
-  if (recordId) {
-    const user = accounts.authenticateUser(sessionToken);
-    return { versions: records.listVersions(user.id, parseInput(idSchema, recordId)) };
+  const [, collection, parameter, action = ""] = RESOURCE_PATH_PATTERN.exec(path) ?? [];
+  const getUser = (): TestUser => accounts.authenticateUser(sessionToken);
+  const parseId = (): string => parseInput(idSchema, parameter);
+  switch (`${method} /${collection}/:parameter${action}`) {
+    case "GET /records/:parameter/versions":
+      return { versions: records.listVersions(getUser().id, parseId()) };
+    case "POST /projects/:parameter/shares":
+      return shares.createShare(getUser(), parseId());
+    case "GET /projects/:parameter/shares":
+      return { shares: shares.listShares(getUser(), parseId()) };
+    case "DELETE /shares/:parameter":
+      shares.revokeShare(getUser(), parseId());
+      return undefined;
+    case "GET /shares/:parameter":
+      return shares.previewShare(getUser(), parameter);
+    case "POST /shares/:parameter/clone": {
+      const user = getUser();
+      const { projectId } = parseInput(cloneBodySchema, body);
+      shares.cloneShare(user, parameter, projectId);
+      return { projectId };
+    }
   }
   throw new ApiError(404, "not_found", `No ${method} route matches the path`);
 }

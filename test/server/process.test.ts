@@ -124,6 +124,42 @@ test("logs no credentials, URLs or record contents, also when a query fails", as
   }
 });
 
+async function shareNewProject(user: ApiSession) {
+  const project = buildRecord("project", { ownerId: user.id });
+  const projectId = project.payload.id;
+  await user.pushRecords(project, buildRecord("fileItem", { projectId, userId: user.id }));
+  return user.createShare(projectId);
+}
+
+test("neither logs nor stores a share token", async () => {
+  const { server, user } = await startServerFixture();
+  const { token } = await shareNewProject(user);
+  await queryDatabase("alter table media_references add constraint always_fails check (false)");
+
+  for (const path of [`/s/${token}`, `/s/${token}%`, `/shares/${token}`]) {
+    await user.sendRequest(`GET ${path}`);
+  }
+  await expect(user.cloneShare(token)).rejects.toThrow("internal_error");
+  await server.stop();
+
+  expect(server.getOutput()).toContain("/shares/:share/clone");
+  expect(server.getOutput()).not.toContain(token);
+  expect(JSON.stringify((await queryDatabase("table share_links")).rows)).not.toContain(token);
+});
+
+test("a clone whose last statement fails stores nothing", async () => {
+  const { user } = await startServerFixture();
+  const { token } = await shareNewProject(user);
+  await queryDatabase("alter table media_references add constraint always_fails check (false)");
+
+  await expect(user.cloneShare(token)).rejects.toThrow("internal_error");
+
+  expect((await user.pullPage()).records.map(({ entity }) => entity)).toEqual([
+    "project",
+    "fileItem",
+  ]);
+});
+
 test("allows sign-in again when the rate limit's window ends", async () => {
   const { user } = await startServerFixture();
   await queryDatabase("update login_attempts set attempt_count = 10, expires_at = now()");

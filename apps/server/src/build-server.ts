@@ -10,8 +10,10 @@ import type { ServerContext } from "./http/context";
 import { sendErrorReply, sendNotFoundReply } from "./http/error-replies";
 import { buildLoggerOptions, type LoggerSetting } from "./http/logging";
 import { registerOpenApi } from "./http/openapi";
+import { registerLinkRoutes } from "./links/routes";
 import { registerMediaRoutes } from "./media/routes";
 import { registerRecordRoutes } from "./records/routes";
+import { registerShareRoutes } from "./shares/routes";
 import { registerSyncRoutes } from "./sync/routes";
 
 export interface ServerOptions extends ServerContext {
@@ -59,11 +61,13 @@ export async function buildServer({
 
   await server.register(registerHealthRoutes, context);
   await server.register(registerAuthRoutes, context);
+  await server.register(registerLinkRoutes, context);
   await server.register(async (authenticatedScope) => {
     requireSession(authenticatedScope, context.database);
     await authenticatedScope.register(registerSyncRoutes, context);
     await authenticatedScope.register(registerRecordRoutes, context);
     await authenticatedScope.register(registerMediaRoutes, context);
+    await authenticatedScope.register(registerShareRoutes, context);
   });
   return server;
 }

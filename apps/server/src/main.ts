@@ -23,6 +23,11 @@ async function startServer(): Promise<void> {
     database,
     mediaDirectory: settings.MEDIA_DIRECTORY,
     publicUrl: settings.PUBLIC_URL,
+    appIdentities: {
+      iosAppIds: settings.IOS_APP_IDS,
+      androidPackageName: settings.ANDROID_PACKAGE_NAME,
+      androidFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
+    },
     trustedProxies: settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL },
   });

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import {
+  cloneBodySchema,
+  createdShareSchema,
   loginResponseSchema,
   pullResponseSchema,
   pushResponseSchema,
@@ -35,11 +37,12 @@ export async function sendRequest(
       typeof body === "string" || Buffer.isBuffer(body) ? (body as BodyInit) : JSON.stringify(body),
   });
   const text = await response.text();
+  const isJson = response.headers.get("content-type")?.startsWith("application/json");
   return {
     status: response.status,
     headers: response.headers,
     text,
-    body: text ? JSON.parse(text) : undefined,
+    body: isJson && text ? JSON.parse(text) : undefined,
   };
 }
 
@@ -60,7 +63,7 @@ export async function openApiSession(serverUrl: string, user: TestUser) {
 
   async function fetchBody(route: string, body?: unknown): Promise<unknown> {
     const reply = await send(route, { body });
-    if (reply.status !== 200) throw new Error(`${route} returned ${reply.status}: ${reply.text}`);
+    if (reply.status >= 300) throw new Error(`${route} returned ${reply.status}: ${reply.text}`);
     return reply.body;
   }
 
@@ -89,6 +92,12 @@ export async function openApiSession(serverUrl: string, user: TestUser) {
     listVersions: async ({ payload }: SyncRecord) =>
       recordVersionsResponseSchema.parse(await fetchBody(`GET /records/${payload.id}/versions`))
         .versions,
+    createShare: async (projectId: string) =>
+      createdShareSchema.parse(await fetchBody(`POST /projects/${projectId}/shares`)),
+    /** Returns the id of the copy. */
+    cloneShare: async (token: string, projectId: string = randomUUID()) =>
+      cloneBodySchema.parse(await fetchBody(`POST /shares/${token}/clone`, { projectId }))
+        .projectId,
   };
 }
 

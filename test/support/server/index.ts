@@ -86,3 +86,10 @@ export async function expireRefreshTokens(userId: string): Promise<void> {
     [userId],
   );
 }
+
+export async function expireShare(shareId: string): Promise<void> {
+  await queryTestDatabase(
+    "update share_links set expires_at = now() - interval '1 second' where id = $1",
+    [shareId],
+  );
+}

@@ -135,3 +135,22 @@ export const mediaReferences = pgTable("media_references", {
   recordId: uuid().primaryKey(),
   sourceRecordId: uuid().notNull(),
 });
+
+/** A row outlives its link, so that a repeated clone request is still recognized. */
+export const shareLinks = pgTable(
+  "share_links",
+  {
+    id: uuid().primaryKey(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    projectId: uuid().notNull(),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    tokenHash: text().notNull().unique("share_links_token_hash_unique"),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+    isRevoked: boolean().notNull(),
+  },
+  (table) => [index("share_links_project_index").on(table.projectId)],
+);
