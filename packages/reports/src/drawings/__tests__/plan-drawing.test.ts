@@ -119,6 +119,16 @@ test("numbers only the ends and round numbers of 300 waypoints", () => {
   ).toEqual(["1", "100", "200", "300"]);
 });
 
+test("numbers no waypoints when there are several paths", () => {
+  const paths = [0, 0.0005].map((lat, index) => ({
+    id: `bore-${index}`,
+    label: `Bore ${index}`,
+    waypoints: [{ id: `waypoint-${index}`, seq: 1, lat, lng: 0 }],
+  }));
+
+  expect(listTexts(buildDrawing([], { paths }))).not.toContain("1");
+});
+
 test("has no NaN or Infinity before the view has a size", () => {
   const drawing = buildDrawing(EQUATOR_POSITIONS, {}, { width: 0, height: 0 });
 

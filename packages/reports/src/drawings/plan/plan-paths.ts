@@ -41,7 +41,20 @@ function drawBadge(target: WaypointTarget, { card, foreground }: DrawingPalette)
   ];
 }
 
-/** Returns a layer for each path, then one with the numbers, which never overlap each other. */
+/** Returns a layer with the waypoint numbers of one path, which never overlap each other. */
+function drawBadges(targets: readonly WaypointTarget[], palette: DrawingPalette): PlanLayer {
+  const endpoints = [targets[0], targets[targets.length - 1]];
+  const badgeTargets = selectSpacedPoints(
+    [...endpoints, ...listBadgeCandidates(targets)],
+    BADGE_SPACING,
+  );
+  return {
+    shapes: badgeTargets.flatMap((target) => drawBadge(target, palette)),
+    obstacles: badgeTargets.map((target) => createBox(target, BADGE_RADIUS)),
+  };
+}
+
+/** Returns a layer for each path. Only a single path is numbered, because each one counts from 1. */
 export function drawPaths(
   paths: readonly PlanPath[],
   frame: PlanFrame,
@@ -75,15 +88,6 @@ export function drawPaths(
     targets,
   }));
 
-  const endpoints = projectedPaths.flatMap(({ targets }) => [
-    targets[0],
-    targets[targets.length - 1],
-  ]);
-  const candidates = projectedPaths.flatMap(({ targets }) => listBadgeCandidates(targets));
-  const badgeTargets = selectSpacedPoints([...endpoints, ...candidates], BADGE_SPACING);
-  const badgeLayer = {
-    shapes: badgeTargets.flatMap((target) => drawBadge(target, palette)),
-    obstacles: badgeTargets.map((target) => createBox(target, BADGE_RADIUS)),
-  };
-  return [...lineLayers, badgeLayer];
+  if (projectedPaths.length !== 1) return lineLayers;
+  return [...lineLayers, drawBadges(projectedPaths[0].targets, palette)];
 }
