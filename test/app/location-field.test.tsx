@@ -1,63 +1,20 @@
 import { WaypointRepository } from "@rodbook/client/waypoints";
-import { LocationField } from "@rodbook/mobile/src/features/location/components/location-field";
-import {
-  createLocationInput,
-  locationFieldSchema,
-} from "@rodbook/mobile/src/features/location/location-input";
 import { useFreshFix } from "@rodbook/mobile/src/features/location/use-fresh-fix";
-import { TextField } from "@rodbook/mobile/src/forms/text-field";
-import { useDraftForm } from "@rodbook/mobile/src/forms/use-draft-form";
-import {
-  AccountProvider,
-  useAccount,
-  useRepository,
-} from "@rodbook/mobile/src/state/account-context";
+import { AccountProvider } from "@rodbook/mobile/src/state/account-context";
 import { AppProvider } from "@rodbook/mobile/src/state/app-context";
-import { Button, OverlayHost } from "@rodbook/ui";
-import { act, renderAsync, renderHookAsync, screen, waitFor } from "@testing-library/react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { z } from "zod";
+import { act, renderHookAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { createSignedInPhone, fillField, findControl, pressControls } from "../support/app";
 import { createBoreFixture } from "../support/bore-fixture";
 import { createUtilityFixture, SURVEYED_POSITION } from "../support/waypoint-fixture";
 
 const POSITION_10_KM_NORTH = { lat: 41.6771, lng: -93.625 };
-const formSchema = z.object({ notes: z.string(), location: locationFieldSchema });
-
-function UtilityForm({ utilityId }) {
-  const { records } = useAccount().store;
-  const waypointRepository = useRepository(WaypointRepository);
-  const { control, saveForm } = useDraftForm({
-    draftKey: `utility:${utilityId}`,
-    schema: formSchema,
-    initialValues: {
-      notes: "",
-      location: createLocationInput(waypointRepository.getLocation(utilityId)),
-    },
-    onSave: (_output, { location, ...changes }) => {
-      records.updateRecord("utility", utilityId, changes);
-      waypointRepository.saveLocation("utility", utilityId, location);
-    },
-  });
-  return (
-    <>
-      <TextField control={control} name="notes" label="Notes" />
-      <LocationField control={control} name="location" label="Location" />
-      <Button label="Save" onPress={saveForm} />
-    </>
-  );
-}
 
 function createWrapper(phone) {
   return function Providers({ children }) {
     return (
       <AppProvider services={phone.platformServices} session={phone.session}>
-        <AccountProvider account={phone.account}>
-          <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-            <OverlayHost>{children}</OverlayHost>
-          </SafeAreaInsetsContext>
-        </AccountProvider>
+        <AccountProvider account={phone.account}>{children} </AccountProvider>
       </AppProvider>
     );
   };
@@ -70,18 +27,18 @@ async function openForm(storedPosition, access = "granted") {
     access,
     position: POSITION_10_KM_NORTH,
   });
-  const utilityId = createUtilityFixture(phone, createBoreFixture(phone).projectId, storedPosition);
-  const renderForm = () =>
-    renderAsync(<UtilityForm utilityId={utilityId} />, { wrapper: createWrapper(phone) });
-  await renderForm();
+  const { projectId } = createBoreFixture(phone);
+  const utilityId = createUtilityFixture(phone, projectId, storedPosition);
+  const listPath = `/projects/${projectId}/utilities`;
+  await phone.openApp(listPath);
+  await pressControls(/^Gas,/);
   return {
     phone,
     utilityId,
     getLocation: () => new WaypointRepository(phone.store).getLocation(utilityId),
     relaunchForm: async () => {
-      await screen.unmountAsync();
-      await phone.restart();
-      await renderForm();
+      await phone.relaunchApp(listPath);
+      await pressControls(/^Gas,/);
     },
   };
 }
@@ -141,6 +98,17 @@ describe("LocationField", () => {
     await pressControls("Save");
 
     expect(getLocation().lat).toBe(42);
+  });
+
+  test("takes a western longitude from a keypad with no minus key", async () => {
+    const { getLocation } = await openForm(null);
+    await pressControls("Enter by hand");
+    await fillField("Latitude", "30.27");
+    await fillField("Longitude", "97.74");
+
+    await pressControls("Longitude, change sign", "Save");
+
+    expect(getLocation()).toMatchObject({ lat: 30.27, lng: -97.74 });
   });
 
   test("removes the location", async () => {

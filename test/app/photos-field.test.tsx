@@ -1,96 +1,18 @@
-import { PhotoRepository } from "@rodbook/client/photos";
-import { PhotosField } from "@rodbook/mobile/src/features/photos/photos-field";
-import {
-  INITIAL_PHOTOS_VALUE,
-  photosFieldSchema,
-} from "@rodbook/mobile/src/features/photos/photos-field-value";
-import { RowThumbnail } from "@rodbook/mobile/src/features/photos/row-thumbnail";
-import { useFirstPhotos } from "@rodbook/mobile/src/features/photos/use-photos";
-import { FormScreen } from "@rodbook/mobile/src/forms/form-screen";
-import { TextField } from "@rodbook/mobile/src/forms/text-field";
-import { useDraftForm } from "@rodbook/mobile/src/forms/use-draft-form";
-import { AccountLayout } from "@rodbook/mobile/src/navigation/account-layout";
-import { RootLayout } from "@rodbook/mobile/src/navigation/root-layout";
-import { useRepository } from "@rodbook/mobile/src/state/account-context";
-import { AppProvider } from "@rodbook/mobile/src/state/app-context";
-import { ListRow } from "@rodbook/ui";
-import { render, screen, waitFor } from "@testing-library/react-native";
-import { ExpoRoot, router, useLocalSearchParams } from "expo-router";
-import { getMockContext } from "expo-router/testing-library";
-import { z } from "zod";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createSignedInPhone, fillField, findControl, goBack, pressControls } from "../support/app";
-import {
-  addPhoto,
-  createPhotoParent,
-  listMediaFileNames,
-  listPhotoBytes,
-} from "../support/photo-fixture";
+import { createBoreFixture } from "../support/bore-fixture";
+import { addPhoto, listMediaFileNames, listPhotoBytes } from "../support/photo-fixture";
+import { createUtilityFixture } from "../support/waypoint-fixture";
 
 let phone, parent, imagePicker;
 
-const formSchema = z.object({ notes: z.string(), photos: photosFieldSchema });
-
-/** Edits the notes and photos of the bore `boreLogId`, or of a new bore. */
-function TestForm() {
-  const { boreLogId } = useLocalSearchParams();
-  const photoRepository = useRepository(PhotoRepository);
-  const draftKey = `testForm:${boreLogId ?? "new"}`;
-  const form = useDraftForm({
-    draftKey,
-    schema: formSchema,
-    initialValues: { notes: "", photos: INITIAL_PHOTOS_VALUE },
-    onSave: ({ notes, photos }) => {
-      const parentId = boreLogId ?? phone.boreLogs.createBoreLog(parent.projectId, { notes }).id;
-      photoRepository.savePhotoDraft({ ...parent, parentId }, photos);
-    },
-  });
-  return (
-    <FormScreen
-      title="Form"
-      form={form}
-      onDiscard={() => photoRepository.discardPhotoDraft(form.getValues("photos"))}
-    >
-      <TextField control={form.control} name="notes" label="Notes" />
-      <PhotosField control={form.control} name="photos" draftKey={draftKey} parentId={boreLogId} />
-    </FormScreen>
-  );
-}
-
-function TestList() {
-  const firstPhotos = useFirstPhotos(parent.projectId, "bore");
-  return (
-    <>
-      <ListRow title="New record" onPress={() => router.push("/form")} />
-      <ListRow
-        title="Stored record"
-        leading={<RowThumbnail photo={firstPhotos[parent.parentId]} icon="pipe" />}
-        onPress={() => router.push(`/form?boreLogId=${parent.parentId}`)}
-      />
-    </>
-  );
-}
-
-function renderApp() {
-  const routes = {
-    _layout: RootLayout,
-    "sign-in": () => null,
-    "(account)/_layout": AccountLayout,
-    "(account)/(tabs)/_layout": TestList,
-    "(account)/(tabs)/index": () => null,
-    "(account)/form": TestForm,
-  };
-  render(
-    <AppProvider services={phone.platformServices} session={phone.session}>
-      <ExpoRoot context={getMockContext(routes)} location="/" />
-    </AppProvider>,
-  );
-}
-
 function relaunchApp() {
-  screen.unmount();
-  phone.kill();
-  renderApp();
+  return phone.relaunchApp(`/projects/${parent.projectId}/utilities`);
+}
+
+function findWaterUtility() {
+  return phone.store.records.listRecords("utility").find(({ type }) => type === "water");
 }
 
 async function openFormWithTwoPhotos(rowLabel) {
@@ -111,30 +33,34 @@ beforeEach(async () => {
   ({ phone } = await createSignedInPhone());
   ({ imagePicker } = phone.platformServices);
   phone.network.setOnline(false);
-  parent = createPhotoParent(phone);
-  renderApp();
+  const { projectId } = createBoreFixture(phone);
+  parent = {
+    projectId,
+    parentType: "utility",
+    parentId: createUtilityFixture(phone, projectId, null),
+  };
+  await phone.openApp(`/projects/${projectId}/utilities`);
 });
 
 test("writes no photo record before Save", async () => {
-  await openFormWithTwoPhotos("New record");
+  await openFormWithTwoPhotos("Add utility");
 
   expect(listStoredPhotos()).toEqual([]);
 });
 
 test("saves staged photos with a new record", async () => {
-  await openFormWithTwoPhotos("New record");
+  await openFormWithTwoPhotos("Add utility");
 
-  await pressControls("Save");
+  await pressControls("Water", "Save");
 
-  const [boreLog] = phone.boreLogs.listBoreLogs(parent.projectId);
-  expect(listPhotoBytes(phone, { parentId: boreLog.id }).map(String)).toEqual([
+  expect(listPhotoBytes(phone, { parentId: findWaterUtility().id }).map(String)).toEqual([
     "image 1",
     "image 2",
   ]);
 });
 
 test("shows the saved photo count on the list's thumbnail", async () => {
-  await openFormWithTwoPhotos("Stored record");
+  await openFormWithTwoPhotos(/^Gas,/);
 
   await pressControls("Save");
 
@@ -142,16 +68,16 @@ test("shows the saved photo count on the list's thumbnail", async () => {
 });
 
 test("saves a staged photo's caption", async () => {
-  await pressControls("New record", "Camera", /^Photo 1,/, "Add caption");
+  await pressControls("Add utility", "Camera", /^Photo 1,/, "Add caption");
   await fillField("Caption", "Gas main");
 
-  await pressControls("Save caption", "Close photo", "Save");
+  await pressControls("Save caption", "Close photo", "Water", "Save");
 
   expect(listStoredPhotos()).toMatchObject([{ caption: "Gas main" }]);
 });
 
 test("leaves no files behind when the form is discarded", async () => {
-  await openFormWithTwoPhotos("New record");
+  await openFormWithTwoPhotos("Add utility");
   await pressControls(/^Photo 1,/, "Delete photo", "Close photo");
 
   await goBack();
@@ -161,9 +87,17 @@ test("leaves no files behind when the form is discarded", async () => {
   expect(await phone.services.fileStore.listFileNames("cache")).toEqual([]);
 });
 
+test("leaves no staged files behind when the record is deleted", async () => {
+  await openFormWithTwoPhotos(/^Gas,/);
+
+  await pressControls("Delete utility");
+
+  await waitFor(async () => expect(await listMediaFileNames(phone)).toEqual([]));
+});
+
 test("keeps a stored photo that was deleted in a discarded form", async () => {
   const { bytes } = await addPhoto(phone, parent);
-  await pressControls("Stored record", /^Photo 1,/, "Delete photo");
+  await pressControls(/^Gas,/, /^Photo 1,/, "Delete photo");
 
   await goBack();
   await pressControls("Discard changes");
@@ -172,16 +106,16 @@ test("keeps a stored photo that was deleted in a discarded form", async () => {
 });
 
 test("undoes the delete of a staged photo", async () => {
-  await pressControls("New record", "Camera", /^Photo 1,/, "Delete photo");
+  await pressControls("Add utility", "Camera", /^Photo 1,/, "Delete photo");
 
-  await pressControls("Undo", "Save");
+  await pressControls("Undo", "Water", "Save");
 
   expect(listStoredPhotos()).toHaveLength(1);
 });
 
 test("undoes the delete of a stored photo after the form is saved", async () => {
   await addPhoto(phone, parent);
-  await pressControls("Stored record", /^Photo 1,/, "Delete photo", "Save");
+  await pressControls(/^Gas,/, /^Photo 1,/, "Delete photo", "Save");
   await waitUntilFormCloses();
   expect(listStoredPhotos()).toEqual([]);
 
@@ -193,13 +127,13 @@ test("undoes the delete of a stored photo after the form is saved", async () => 
 test("refuses to save while photos are being added", async () => {
   phone.platformServices.compressImage.mockReturnValue(new Promise(() => {}));
 
-  await pressControls("New record", "Gallery", "Save");
+  await pressControls("Add utility", "Gallery", "Save");
 
-  expect(await screen.findByText(/Photos are still being added/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Photos are still being added/)).toBeOnTheScreen();
 });
 
 test("keeps the photos through a save that fails on a full disk", async () => {
-  await openFormWithTwoPhotos("Stored record");
+  await openFormWithTwoPhotos(/^Gas,/);
   phone.isDiskFull = true;
   await pressControls("Save");
   await screen.findByText(/Not saved. This phone is out of storage/);
@@ -211,10 +145,10 @@ test("keeps the photos through a save that fails on a full disk", async () => {
 });
 
 test("keeps staged photos through a kill", async () => {
-  await openFormWithTwoPhotos("Stored record");
+  await openFormWithTwoPhotos(/^Gas,/);
 
-  relaunchApp();
-  await pressControls("Stored record", "Save");
+  await relaunchApp();
+  await pressControls(/^Gas,/, "Save");
 
   expect(listPhotoBytes(phone, parent).map(String)).toEqual(["image 1", "image 2"]);
 });
@@ -222,50 +156,50 @@ test("keeps staged photos through a kill", async () => {
 describe("after a kill behind the camera", () => {
   beforeEach(async () => {
     imagePicker.takePhoto.mockReturnValue(new Promise(() => {}));
-    await pressControls("New record");
+    await pressControls("Add utility");
     await fillField("Notes", "By the hydrant");
     await pressControls("Camera");
     imagePicker.pendingImages = await imagePicker.createImages(1);
   });
 
   test("the form has its text and the new photo", async () => {
-    relaunchApp();
+    await relaunchApp();
 
-    await pressControls("New record");
+    await pressControls("Add utility");
 
     expect(await findControl("Photo 1, Not saved yet")).toBeOnTheScreen();
     expect(await findControl("Notes")).toHaveDisplayValue("By the hydrant");
   });
 
   test("the photo goes to that form although another opens first", async () => {
-    relaunchApp();
-    await pressControls("Stored record");
+    await relaunchApp();
+    await pressControls(/^Gas,/);
     await screen.findByText(/^Rodbook restarted/);
     expect(screen.getByText("Photos · 0 of 10")).toBeOnTheScreen();
 
     await goBack();
-    await pressControls("New record");
+    await pressControls("Add utility");
 
     expect(await screen.findByText("Photos · 1 of 10")).toBeOnTheScreen();
   });
 
   test("the recovered photo survives a second kill, once", async () => {
-    relaunchApp();
-    await pressControls("New record");
+    await relaunchApp();
+    await pressControls("Add utility");
     await findControl(/^Photo 1,/);
 
-    relaunchApp();
-    await pressControls("New record", "Save");
+    await relaunchApp();
+    await pressControls("Add utility", "Water", "Save");
 
     expect(listStoredPhotos()).toHaveLength(1);
   });
 
   test("the form can be saved if the camera was cancelled", async () => {
     imagePicker.pendingImages = [];
-    relaunchApp();
+    await relaunchApp();
 
-    await pressControls("New record", "Save");
+    await pressControls("Add utility", "Water", "Save");
 
-    expect(phone.boreLogs.listBoreLogs(parent.projectId)[0].notes).toBe("By the hydrant");
+    expect(findWaterUtility().notes).toBe("By the hydrant");
   });
 });

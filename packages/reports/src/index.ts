@@ -8,6 +8,7 @@ export type { PdfDocument } from "./pdf/layout";
 export * from "./pdf/photo-budget";
 export type { PhotoDataUris } from "./pdf/photos";
 export * from "./pdf/timesheet-pdf";
+export * from "./record-text";
 export * from "./sign-off";
 export { buildSiteMap, type SiteFeature, type SiteMap, type SitePath } from "./site-map";
 export { listTimesheetRows, type Timesheet, type TimesheetRow } from "./timesheet";

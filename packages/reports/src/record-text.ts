@@ -39,7 +39,10 @@ export function getAreaUnit(unit: DepthUnit): string {
 }
 
 /** Returns the area in the unit that `getAreaUnit` names. */
-export function computeArea({ lengthIn, widthIn }: Restoration, unit: DepthUnit): number {
+export function computeArea(
+  { lengthIn, widthIn }: Pick<Restoration, "lengthIn" | "widthIn">,
+  unit: DepthUnit,
+): number {
   const distanceUnit = getDistanceUnit(unit);
   return convertFromInches(lengthIn, distanceUnit) * convertFromInches(widthIn, distanceUnit);
 }

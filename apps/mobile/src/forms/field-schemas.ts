@@ -33,6 +33,15 @@ export function createParsedFieldSchema<Input, Value>(
   });
 }
 
+/** Requires a selection in a `ChoiceField`. A stored value that this version does not know passes. */
+export function createChoiceFieldSchema<Value extends string>(
+  missingMessage: string,
+): z.ZodType<Value, Value | null> {
+  return createParsedFieldSchema<Value | null, Value>((value) =>
+    value === null ? { ok: false, message: missingMessage } : { ok: true, value },
+  );
+}
+
 /** Parses a `LengthField` to inches. Blank is null. */
 export function createLengthFieldSchema(range: LengthRange): z.ZodType<number | null, LengthInput> {
   return createParsedFieldSchema((input: LengthInput) => parseLengthInput(input, range));

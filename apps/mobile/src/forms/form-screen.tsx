@@ -14,6 +14,8 @@ interface FormScreenProps {
   onSaved?: () => void;
   /** Releases what the discarded draft referred to. */
   onDiscard?: () => void;
+  /** Stays under the header while the fields scroll. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function FormScreen({
   saveLabel = "Save",
   onSaved = router.back,
   onDiscard,
+  banner,
   children,
 }: FormScreenProps): ReactNode {
   const navigation = useNavigation();
@@ -56,6 +59,7 @@ export function FormScreen({
       <ScreenHeader title={title}>
         <Button variant="plain" label={saveLabel} isDense onPress={handleSave} />
       </ScreenHeader>
+      {banner}
       <ScrollScreen>
         {form.isRestored && <Message icon="history" text="Your unsaved changes are back." />}
         {children}

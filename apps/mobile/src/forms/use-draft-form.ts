@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 
@@ -7,13 +7,15 @@ import { useAccount } from "../state/account-context";
 import { useLocalWrite } from "../state/use-local-write";
 import { saveDraft } from "./save-draft";
 
-interface DraftFormOptions<Values, Output> {
+export interface DraftFormOptions<Values, Output> {
   /** Unique to the record being edited, or to the parent of a new one. */
   draftKey: string;
   /** Parses each field to an output field of the same name. */
   schema: z.ZodType<Output, Values>;
   /** Read on the first render only. */
   initialValues: NoInfer<Values>;
+  /** Fields whose initial value may differ next time, such as today's date. A draft keeps them. */
+  volatileFields?: readonly (keyof NoInfer<Values>)[];
   /**
    * Writes the record, in the transaction that removes the draft. Update with `changes`, the
    * fields that the user edited: the others may be rounded for display or changed by a teammate.
@@ -52,6 +54,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   draftKey,
   schema,
   initialValues,
+  volatileFields = [],
   onSave,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
   const { store } = useAccount();
@@ -69,19 +72,18 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     defaultValues: { ...baseline, ...restoredDraft } as DefaultValues<Values>,
   });
 
+  const storeDraft = useEffectEvent((values: Values) => {
+    if (isFinishedRef.current) return;
+    const draft = pickChangedFields(values, values, baseline);
+    const isChanged = Object.keys(draft).length > 0;
+    for (const field of volatileFields) draft[field] = values[field];
+    setHasChanges(isChanged);
+    saveDraft(store, draftKey, isChanged ? draft : null);
+  });
+
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          if (isFinishedRef.current) return;
-          const draft = pickChangedFields(values, values, baseline);
-          const isChanged = Object.keys(draft).length > 0;
-          setHasChanges(isChanged);
-          saveDraft(store, draftKey, isChanged ? draft : null);
-        },
-      }),
-    [subscribe, baseline, store, draftKey],
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
+    [subscribe],
   );
 
   async function saveForm(): Promise<boolean> {

@@ -1,13 +1,12 @@
 import type { WaypointPosition } from "@rodbook/client/waypoints";
-import { formatCoordinatePair } from "@rodbook/domain";
-import { Button, Card, Field, ListRow } from "@rodbook/ui";
+import { Button, Card, Field } from "@rodbook/ui";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 
 import type { FormFieldProps } from "../../../forms/form-field-props";
 import { useAccount } from "../../../state/account-context";
 import { useServices } from "../../../state/app-context";
-import { describeAccuracy, isWeakAccuracy } from "../accuracy";
 import { createCoordinatesInput } from "../coordinates-input";
 import type { LocationInput } from "../location-input";
 import { useCaptureFix } from "../use-capture-fix";
@@ -15,8 +14,9 @@ import { useLiveLocation } from "../use-live-location";
 import { AccuracyReadout } from "./accuracy-readout";
 import { CoordinatesEditor } from "./coordinates-editor";
 import { LocationAccessMessage } from "./location-access-message";
+import { LocationCard } from "./location-card";
 
-/** Watches the position while it is mounted. */
+/** Watches the position while its screen is in front. */
 function LocationCapture({
   onCapture,
 }: {
@@ -24,7 +24,7 @@ function LocationCapture({
 }): ReactNode {
   const services = useServices();
   const { clock } = useAccount().store;
-  const location = useLiveLocation({ isEnabled: true });
+  const location = useLiveLocation({ isEnabled: useIsFocused() });
   const captureFix = useCaptureFix(location);
 
   function handleCapture(): void {
@@ -73,23 +73,18 @@ export function LocationField<Values extends FieldValues, Output>({
   if (position && !typedCoordinates) {
     return (
       <Field label={label} hint={hint}>
-        <Card>
-          <ListRow
-            icon="map-marker-outline"
-            title={formatCoordinatePair(position)}
-            description={describeAccuracy(position.accuracyM)}
-            descriptionColor={isWeakAccuracy(position.accuracyM) ? "warning" : undefined}
-            action={
-              <Button
-                variant="plain"
-                label="Edit"
-                accessibilityLabel="Edit location"
-                isDense
-                onPress={openEditor}
-              />
-            }
-          />
-        </Card>
+        <LocationCard
+          position={position}
+          action={
+            <Button
+              variant="plain"
+              label="Edit"
+              accessibilityLabel="Edit location"
+              isDense
+              onPress={openEditor}
+            />
+          }
+        />
       </Field>
     );
   }

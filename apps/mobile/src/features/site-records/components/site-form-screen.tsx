@@ -1,0 +1,51 @@
+import type { SiteEntity } from "@rodbook/client/site-records";
+import { Button, Message } from "@rodbook/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ErrorBanner } from "../../../forms/error-banner";
+import { FormScreen } from "../../../forms/form-screen";
+import type { SiteRecordForm, SiteRecordFormProps } from "../use-site-record-form";
+import { useDeleteSiteRecord } from "../use-site-records";
+
+interface SiteFormScreenProps<E extends SiteEntity, Values extends object, Output> extends Pick<
+  SiteRecordFormProps<E>,
+  "kind" | "record"
+> {
+  form: SiteRecordForm<Values, Output>;
+  children: ReactNode;
+}
+
+/** The page around a site form's fields, with Delete for a stored record. */
+export function SiteFormScreen<E extends SiteEntity, Values extends object, Output>({
+  kind,
+  record,
+  form,
+  children,
+}: SiteFormScreenProps<E, Values, Output>): ReactNode {
+  const deleteRecord = useDeleteSiteRecord(kind);
+
+  function handleDelete(recordId: string): void {
+    if (form.isFinished() || !deleteRecord(recordId)) return;
+    form.discardDraft();
+    router.back();
+  }
+
+  return (
+    <FormScreen title={kind.formTitle} form={form} banner={<ErrorBanner control={form.control} />}>
+      {record?.deleted && (
+        <Message tone="warning" text={`This ${kind.noun} was deleted. Saving brings it back.`} />
+      )}
+      {children}
+      {record && !record.deleted && (
+        <Button
+          label={`Delete ${kind.noun}`}
+          icon="trash-can-outline"
+          variant="destructive"
+          className="mt-4"
+          onPress={() => handleDelete(record.id)}
+        />
+      )}
+    </FormScreen>
+  );
+}

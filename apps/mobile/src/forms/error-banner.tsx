@@ -1,0 +1,29 @@
+import { Message } from "@rodbook/ui";
+import type { ReactNode } from "react";
+import { useFormState, type Control, type FieldValues, type FormState } from "react-hook-form";
+import { View } from "react-native";
+
+// Takes the whole state, because react-hook-form mutates `errors` and a memoized call would miss it.
+function findErrorMessage<Values extends FieldValues>({
+  errors,
+  defaultValues,
+}: FormState<Values>): string | undefined {
+  return Object.keys(defaultValues ?? {})
+    .map((field) => errors[field]?.message)
+    .find((message) => typeof message === "string");
+}
+
+/** Repeats a long form's first error, in the order of its values: the field may be out of view. */
+export function ErrorBanner<Values extends FieldValues, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}): ReactNode {
+  const message = findErrorMessage(useFormState({ control }));
+  if (!message) return null;
+  return (
+    <View className="px-4 pb-2">
+      <Message tone="error" text={`Not saved. ${message}`} />
+    </View>
+  );
+}
