@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { ChoiceField } from "../../forms/choice-field";
 import { DateField } from "../../forms/date-field";
 import { TextField } from "../../forms/text-field";
-import { useToday } from "../assignments/use-today";
+import { useToday } from "../../state/use-today";
 import { PhotosField } from "../photos/photos-field";
 import { SiteFormScreen } from "../site-records/components/site-form-screen";
 import {
