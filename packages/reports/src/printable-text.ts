@@ -1,6 +1,8 @@
 import { cleanText } from "@rodbook/domain";
 
 const NON_ASCII_OR_CONTROL_PATTERN = /[^ -~]/;
+/** Matches a surplus space, or any character but printable ASCII and the symbols in measurements. */
+const IRREGULAR_LINE_PATTERN = /[^ -~′″−±]|^ | $| {2}/;
 const UNPRINTABLE_PATTERN = /[^\t\n\r\u0020-\u007E\u00A0-\uFFFD]/g;
 
 /**
@@ -14,5 +16,6 @@ export function toPrintableText(text: string): string {
 }
 
 export function toSingleLine(text: string): string {
+  if (!IRREGULAR_LINE_PATTERN.test(text)) return text;
   return toPrintableText(text).replace(/\s+/g, " ").trim();
 }

@@ -1,6 +1,7 @@
 /** Upper bounds, in em, for Helvetica, Arial, Roboto and their fallback fonts. The first match applies. */
 const WIDTH_CLASSES: readonly [pattern: RegExp, widthEm: number][] = [
-  [/[\u0300-\u036F\u200B-\u200F\uFE0F]/, 0],
+  // Combining marks, joiners and the second half of a surrogate pair.
+  [/[\u0300-\u036F\u200B-\u200F\uFE0F\uDC00-\uDFFF]/, 0],
   [/[ .,:;!'’′·|ijlI]/, 0.28],
   [/[frt()[\]"″-]/, 0.35],
   [/[mw%]/, 0.88],
@@ -14,13 +15,14 @@ const WIDTH_CLASSES: readonly [pattern: RegExp, widthEm: number][] = [
 ];
 const DEFAULT_WIDTH_EM = 1.05;
 
-const characterWidthsEm = new Map<string, number>();
+const characterWidthsEm = new Map<number, number>();
 
-function getCharacterWidthEm(character: string): number {
-  let widthEm = characterWidthsEm.get(character);
+function getCharacterWidthEm(codeUnit: number): number {
+  let widthEm = characterWidthsEm.get(codeUnit);
   if (widthEm === undefined) {
+    const character = String.fromCharCode(codeUnit);
     widthEm = WIDTH_CLASSES.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH_EM;
-    characterWidthsEm.set(character, widthEm);
+    characterWidthsEm.set(codeUnit, widthEm);
   }
   return widthEm;
 }
@@ -28,6 +30,8 @@ function getCharacterWidthEm(character: string): number {
 /** Estimates the width of one line of `text`, erring wide: pure code has no font metrics. */
 export function estimateWidthEm(text: string): number {
   let widthEm = 0;
-  for (const character of text) widthEm += getCharacterWidthEm(character);
+  for (let index = 0; index < text.length; index++) {
+    widthEm += getCharacterWidthEm(text.charCodeAt(index));
+  }
   return widthEm;
 }

@@ -9,10 +9,12 @@ import { formatBoolean } from "../record-text";
 /** Without it, Excel decodes the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = Uint8Array.of(0xef, 0xbb, 0xbf);
 const LINE_BREAK = "\r\n";
-/** Papa Parse concatenates a string per cell; encoding in batches lets those be collected early. */
+/** Encoding in batches lets the strings of earlier rows be collected early. */
 const ROWS_PER_BATCH = 500;
 /** Papa Parse's default pattern misses a formula that has leading spaces or several lines. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+/** Matches text that needs no cleaning, quotes or apostrophe, such as an id or a timestamp. */
+const PLAIN_TEXT_PATTERN = /^(\w[\w .:-]*\w)?$/;
 
 export type CellValue = string | number | boolean | null;
 export type DataColumn<Row> = [header: string, getValue: (row: Row) => CellValue];
@@ -23,10 +25,16 @@ export function formatCell(value: CellValue): string | number | null {
   return typeof value === "string" ? toPrintableText(value) : value;
 }
 
-function encodeLines(lines: CellValue[][]): Uint8Array {
-  return strToU8(
-    unparse(lines, { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK }) + LINE_BREAK,
-  );
+/** Papa Parse scans a cell eight times, so it gets only the cells that may need escaping. */
+function encodeCell(value: CellValue): string | number {
+  if (value === null) return "";
+  if (typeof value === "number") return value;
+  if (typeof value === "string" && PLAIN_TEXT_PATTERN.test(value)) return value;
+  return unparse([[formatCell(value)]], { escapeFormulae: FORMULA_PATTERN });
+}
+
+function encodeLines(lines: readonly string[]): Uint8Array {
+  return strToU8(lines.join(LINE_BREAK) + LINE_BREAK);
 }
 
 /** Encodes a header row and `rows`. Text that a spreadsheet would evaluate gets a leading apostrophe. */
@@ -34,9 +42,11 @@ export function encodeCsv<Row>(
   rows: readonly Row[],
   columns: readonly DataColumn<Row>[],
 ): Uint8Array {
-  const headerBytes = encodeLines([columns.map(([header]) => header)]);
+  const headerBytes = encodeLines([columns.map(([header]) => encodeCell(header)).join(",")]);
   const batches = chunk(rows, ROWS_PER_BATCH).map((batch) =>
-    encodeLines(batch.map((row) => columns.map(([, getValue]) => formatCell(getValue(row))))),
+    encodeLines(
+      batch.map((row) => columns.map(([, getValue]) => encodeCell(getValue(row))).join(",")),
+    ),
   );
   return concatBytes(BYTE_ORDER_MARK, headerBytes, ...batches);
 }

@@ -59,15 +59,17 @@ export function stackBlocks(blocks: readonly Block[]): Block {
 /** Joins `cells` horizontally, `COLUMN_GAP_PX` apart. */
 export function createRow(cells: readonly Cell[], options: RowOptions = {}): Block {
   const { paddingTopPx = 0, paddingBottomPx = 0, rule = "none", isJustified } = options;
-  const heightPx = paddingTopPx + Math.max(...cells.map((cell) => cell.heightPx)) + paddingBottomPx;
-  const cellsHtml = cells.map(
-    ({ html, widthPx, isRightAligned }) =>
-      `<div style="width:${widthPx}px${isRightAligned ? ";text-align:right" : ""}">${html}</div>`,
-  );
+  let cellsHtml = "";
+  let maxCellHeightPx = 0;
+  for (const { html, widthPx, heightPx, isRightAligned } of cells) {
+    cellsHtml += `<div style="width:${widthPx}px${isRightAligned ? ";text-align:right" : ""}">${html}</div>`;
+    maxCellHeightPx = Math.max(maxCellHeightPx, heightPx);
+  }
+  const heightPx = paddingTopPx + maxCellHeightPx + paddingBottomPx;
   const className = `row rule-${rule}${isJustified ? " justified" : ""}`;
   const style = `height:${heightPx}px;padding-top:${paddingTopPx}px`;
   return {
-    html: `<div class="${className}" style="${style}">${cellsHtml.join("")}</div>\n`,
+    html: `<div class="${className}" style="${style}">${cellsHtml}</div>\n`,
     heightPx,
   };
 }
