@@ -1,6 +1,8 @@
 export * from "./data/project-export";
 export * from "./data/timesheet-csv";
+export { formatDateRange } from "./date-range";
 export * from "./drawings";
+export { clampValue } from "./drawings/plane";
 export type { ExportFile } from "./files";
 export { buildBoreLogPdf, listBoreLogPhotos, type BoreLogPdfInput } from "./pdf/bore-log";
 export * from "./pdf/close-out";

@@ -6,7 +6,7 @@ import { limitImageSize } from "@rodbook/client/photos";
 
 import type { TestDevice } from "../test-device";
 
-async function writeCacheFile({ services: { fileStore } }: TestDevice, bytes: Buffer) {
+export async function writeCacheFile({ services: { fileStore } }: TestDevice, bytes: Buffer) {
   const path = `cache/${randomUUID()}`;
   await fileStore.writeBytes(path, bytes);
   return fileStore.getUri(path);

@@ -134,6 +134,10 @@ export function listCloseOutPhotos(
   return selectPhotos(snapshot, selectByDate(snapshot, dateRange), sections);
 }
 
+export function getCloseOutName(dateRange: DateRange | null): string {
+  return dateRange && dateRange.firstDate === dateRange.lastDate ? "Daily report" : "Close-out";
+}
+
 export function buildCloseOutPdf(input: CloseOutPdfInput): PdfDocument {
   const { companyName, snapshot, sections, dateRange } = input;
   const datedRecords = selectByDate(snapshot, dateRange);
@@ -141,8 +145,7 @@ export function buildCloseOutPdf(input: CloseOutPdfInput): PdfDocument {
   const context = createReportContext(input, selectPhotos(snapshot, datedRecords, sections));
 
   const subject = snapshot.project.name;
-  const documentName =
-    dateRange && dateRange.firstDate === dateRange.lastDate ? "Daily report" : "Close-out";
+  const documentName = getCloseOutName(dateRange);
   const dateText = dateRange ? formatDateRange(dateRange) : "Whole project";
   const letterhead = createLetterhead(
     { companyName, documentName, subject, dateText },

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 
 import { ScreenHeader } from "../../components/screen-header";
 import { useToday } from "../../state/use-today";
+import { TimesheetButton } from "../reports/components/timesheet-button";
 import { DaySection } from "./components/day-section";
 import { MonthCalendar } from "./components/month-calendar";
 import { WeekTotals } from "./components/week-totals";
@@ -33,6 +34,7 @@ export function AssignmentsScreen(): ReactNode {
       <ScrollScreen>
         <MonthCalendar selectedDate={selectedDate} today={today} onSelectDate={selectDate} />
         <WeekTotals date={selectedDate} today={today} />
+        <TimesheetButton date={selectedDate} />
         <DaySection date={selectedDate} onAddEntry={openNewEntry} />
       </ScrollScreen>
     </>

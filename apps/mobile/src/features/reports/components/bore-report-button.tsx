@@ -1,6 +1,15 @@
-import type { BoreWithProject } from "../../bores/use-bore-logs";
+import { IconButton } from "@rodbook/ui";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-export function BoreReportButton(props: BoreWithProject): ReactNode {
-  return null;
+import type { BoreWithProject } from "../../bores/use-bore-logs";
+
+export function BoreReportButton({ boreLog }: BoreWithProject): ReactNode {
+  return (
+    <IconButton
+      icon="file-export-outline"
+      label="Sign and send"
+      onPress={() => router.navigate(`/bores/${boreLog.id}/report`)}
+    />
+  );
 }

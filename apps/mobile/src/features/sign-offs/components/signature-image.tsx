@@ -1,0 +1,35 @@
+import { buildSignaturePath, SIGNATURE_SIZE, type Stroke } from "@rodbook/reports";
+import { useThemeColor } from "@rodbook/ui";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+interface SignatureImageProps {
+  strokes: Stroke[];
+  /** The coordinate space of `strokes` and `lineWidth`. */
+  size?: { width: number; height: number };
+  lineWidth?: number;
+}
+
+/** Draws `strokes` over the whole of its parent. */
+export function SignatureImage({
+  strokes,
+  size = SIGNATURE_SIZE,
+  lineWidth = 5,
+}: SignatureImageProps): ReactNode {
+  const color = useThemeColor("foreground");
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0">
+      <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
+        <Path
+          d={buildSignaturePath(strokes)}
+          fill="none"
+          stroke={color}
+          strokeWidth={lineWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
