@@ -1,1 +1,10 @@
-export { toDiskName } from "./file-names";
+export { decodeText } from "./decode-text";
+export { normalizeName, splitFileName, toDiskName } from "./file-names";
+export * from "./file-repository";
+export * from "./folder-repository";
+export { INBOX_ID, type FolderNode } from "./folder-tree";
+export * from "./import-files";
+export * from "./mirror/document-mirror";
+export { MIRROR_DIRECTORY_NAME } from "./mirror/mirror-plan";
+export type * from "./mirror/mirror-storage";
+export { SerialTaskRunner } from "./serial-task";

@@ -29,7 +29,7 @@ export class SessionManager {
   private readonly httpClient: HttpClient;
   /** A database is opened once per process: on Android a second open can close both handles. */
   private readonly storesByUserId = new Map<string, AccountStore>();
-  private devicePreferences: KeyValueTable | null = null;
+  private deviceDatabase: LocalDatabase | null = null;
   private sessionStorage: SessionStorage | null = null;
   private state: SessionState = { status: "loading" };
   private tokens: Tokens | null = null;
@@ -45,13 +45,18 @@ export class SessionManager {
     return "account" in this.state ? this.state.account : null;
   }
 
+  /** Returns the database of what belongs to this device and not to an account. */
+  getDeviceDatabase(): LocalDatabase {
+    this.deviceDatabase ??= new LocalDatabase(
+      this.services.openDatabase("device.db"),
+      DEVICE_MIGRATIONS,
+    );
+    return this.deviceDatabase;
+  }
+
   /** Returns the settings that apply to every user of this device. */
   getDevicePreferences(): KeyValueTable {
-    this.devicePreferences ??= new KeyValueTable(
-      new LocalDatabase(this.services.openDatabase("device.db"), DEVICE_MIGRATIONS),
-      "preferences",
-    );
-    return this.devicePreferences;
+    return new KeyValueTable(this.getDeviceDatabase(), "preferences");
   }
 
   /** Opens the stored sign-in, with no network. Repeated calls do nothing unless it failed. */

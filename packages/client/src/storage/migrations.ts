@@ -62,5 +62,16 @@ export const ACCOUNT_MIGRATIONS: readonly string[] = [
 
 /** The schema of the database that holds what belongs to the device and not to an account. */
 export const DEVICE_MIGRATIONS: readonly string[] = [
-  "CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL);",
+  `
+  CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+
+  CREATE TABLE mirror_entries (
+    root_id TEXT NOT NULL,
+    path TEXT NOT NULL,
+    planned_path TEXT NOT NULL,
+    source_path TEXT,
+    fingerprint TEXT,
+    PRIMARY KEY (root_id, path)
+  ) WITHOUT ROWID;
+  `,
 ];

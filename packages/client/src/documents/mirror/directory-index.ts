@@ -1,0 +1,40 @@
+import type { MirrorDirectory, MirrorEntry } from "./mirror-storage";
+
+/** Finds entries by path, listing each directory once. The root's path is the empty string. */
+export class DirectoryIndex {
+  private readonly listingsByPath = new Map<string, Map<string, MirrorEntry>>();
+
+  constructor(private readonly root: MirrorDirectory) {}
+
+  findEntry(path: string): MirrorEntry | undefined {
+    if (path === "") return this.root;
+    const { parentPath, name } = splitPath(path);
+    return this.getListing(parentPath).get(name);
+  }
+
+  listNames(directoryPath: string): string[] {
+    return [...this.getListing(directoryPath).keys()];
+  }
+
+  removeEntry(path: string): void {
+    const { parentPath, name } = splitPath(path);
+    this.getListing(parentPath).delete(name);
+  }
+
+  private getListing(directoryPath: string): Map<string, MirrorEntry> {
+    let listing = this.listingsByPath.get(directoryPath);
+    if (!listing) {
+      const directory = this.findEntry(directoryPath);
+      const entries = directory?.kind === "directory" ? directory.listEntries() : [];
+      // iOS returns names in decomposed Unicode form.
+      listing = new Map(entries.map((entry) => [entry.name.normalize("NFC"), entry]));
+      this.listingsByPath.set(directoryPath, listing);
+    }
+    return listing;
+  }
+}
+
+function splitPath(path: string): { parentPath: string; name: string } {
+  const separatorIndex = path.lastIndexOf("/");
+  return { parentPath: path.slice(0, separatorIndex), name: path.slice(separatorIndex + 1) };
+}
