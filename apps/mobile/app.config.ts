@@ -9,6 +9,7 @@ const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY?.trim();
 /** Share links are served by the API's host. They open the app only over https. */
 const apiUrl = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? "");
 const linkHosts = apiUrl?.protocol === "https:" ? [apiUrl.hostname] : [];
+const MAX_SHARED_FILE_COUNT = 100;
 
 const config: ExpoConfig = {
   name: isDevelopment ? "Rodbook Dev" : "Rodbook",
@@ -55,6 +56,22 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         // The module links Core Motion, and Apple refuses an upload that lacks this string.
         motionUsagePermission: "Rodbook does not record your motion activity.",
+      },
+    ],
+    ["expo-file-system", { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${applicationId}`,
+          activationRule: {
+            supportsFileWithMaxCount: MAX_SHARED_FILE_COUNT,
+            supportsImageWithMaxCount: MAX_SHARED_FILE_COUNT,
+            supportsMovieWithMaxCount: MAX_SHARED_FILE_COUNT,
+          },
+        },
+        android: { enabled: true, singleShareMimeTypes: ["*/*"], multipleShareMimeTypes: ["*/*"] },
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],

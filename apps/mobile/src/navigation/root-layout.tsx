@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { StartupErrorScreen } from "../features/auth/startup-error-screen";
+import { MirrorProvider } from "../features/documents/mirror-context";
 import { applyStoredAppearance } from "../features/settings/appearance";
 import { useIsSignedIn, useServices, useSession, useSessionState } from "../state/app-context";
 import { useForegroundEffect } from "../state/use-foreground-effect";
@@ -48,7 +49,9 @@ export function RootLayout(): ReactNode {
           {state.status === "failed" ? (
             <StartupErrorScreen error={state.error} />
           ) : (
-            <RootNavigator />
+            <MirrorProvider>
+              <RootNavigator />
+            </MirrorProvider>
           )}
         </NavigationTheme>
       </KeyboardProvider>

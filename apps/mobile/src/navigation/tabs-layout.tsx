@@ -11,6 +11,7 @@ export function TabsLayout(): ReactNode {
     <TabNavigator
       tabs={[
         { name: "projects", label: "Projects", icon: "hard-hat" },
+        { name: "documents", label: "Documents", icon: "folder-outline" },
         { name: "assignments", label: "Assignments", icon: "calendar-month-outline" },
         { name: "settings", label: "Settings", icon: "cog-outline", badgeText },
       ]}

@@ -1,0 +1,3 @@
+export { TabStackLayout as default } from "../../../../src/navigation/tab-stack-layout";
+
+export const unstable_settings = { anchor: "index" };

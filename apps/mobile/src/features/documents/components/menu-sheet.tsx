@@ -1,0 +1,40 @@
+import { ListRow, RowGroup, Sheet, type IconName } from "@rodbook/ui";
+import type { ReactNode } from "react";
+
+interface MenuItem {
+  title: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  isHidden?: boolean;
+  onSelect: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: readonly MenuItem[];
+  /** Called on cancel, and before an item's `onSelect`. */
+  onClose: () => void;
+}
+
+export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
+  const shownItems = items.filter((item) => !item.isHidden);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        {shownItems.map((item) => (
+          <ListRow
+            key={item.title}
+            title={item.title}
+            icon={item.icon}
+            color={item.isDestructive ? "destructive" : "foreground"}
+            hasChevron={false}
+            onPress={() => {
+              onClose();
+              item.onSelect();
+            }}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
