@@ -111,6 +111,22 @@ describe("LocationField", () => {
     expect(getLocation()).toMatchObject({ lat: 30.27, lng: -97.74 });
   });
 
+  test("says that the live readout is not captured yet", async () => {
+    await openForm(null);
+    await screen.findByText("Within 4 m");
+    expect(screen.getByText("Location · not captured yet")).toBeOnTheScreen();
+  });
+
+  test("Cancel drops the typed coordinates", async () => {
+    const { getLocation } = await openForm(SURVEYED_POSITION);
+    await pressControls("Edit location");
+    await fillField("Latitude", "41.6");
+
+    await pressControls("Cancel location edit", "Save");
+
+    expect(getLocation()).toMatchObject(SURVEYED_POSITION);
+  });
+
   test("removes the location", async () => {
     const { getLocation } = await openForm(SURVEYED_POSITION);
     await pressControls("Edit location", "Remove location", "Save");

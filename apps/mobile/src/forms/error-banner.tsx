@@ -1,4 +1,4 @@
-import { Message } from "@rodbook/ui";
+import { Icon, Text } from "@rodbook/ui";
 import type { ReactNode } from "react";
 import { useFormState, type Control, type FieldValues, type FormState } from "react-hook-form";
 import { View } from "react-native";
@@ -22,8 +22,10 @@ export function ErrorBanner<Values extends FieldValues, Output>({
   const message = findErrorMessage(useFormState({ control }));
   if (!message) return null;
   return (
-    <View className="px-4 pb-2">
-      <Message tone="error" text={`Not saved. ${message}`} />
+    <View className="flex-row items-center gap-2.5 bg-destructive-tint px-4 py-2.5">
+      <Icon name="alert-circle-outline" color="destructive" size={22} />
+      {/* The banner cannot scroll, so it must leave room for a field above the keyboard. */}
+      <Text isDense numberOfLines={2} className="flex-1">{`Not saved. ${message}`}</Text>
     </View>
   );
 }

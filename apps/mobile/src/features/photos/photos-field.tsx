@@ -24,7 +24,7 @@ interface PhotosFieldProps<Values extends FieldValues, Output> extends Pick<
 
 /**
  * Stages photo changes in a `useDraftForm` value. Pass that value to the `PhotoRepository`'s
- * `savePhotoDraft` in the form's `onSave`, and to `discardPhotoDraft` in its `onDiscard`.
+ * `savePhotoDraft` in the form's `onSave`, and to `discardPhotoDraft` once its draft is discarded.
  */
 export function PhotosField<Values extends FieldValues, Output>({
   control,

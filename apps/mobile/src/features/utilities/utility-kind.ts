@@ -23,7 +23,7 @@ function summarizeUtility(
   return {
     title: getLabel(UTILITY_TYPE_LABELS, type),
     colorHex: getUtilityColorHex(type),
-    details: [owner, depthIn === null ? "Depth unknown" : `${formatLength(depthIn, unit)} deep`],
+    details: [depthIn === null ? "Depth unknown" : `${formatLength(depthIn, unit)} deep`, owner],
     badges: affected ? [potholeBadge, { label: "Affected" }] : [potholeBadge],
   };
 }

@@ -89,8 +89,9 @@ export function LocationField<Values extends FieldValues, Output>({
     );
   }
 
+  // Without the suffix, the live readout could be taken for the record's location.
   return (
-    <Field label={label} hint={hint}>
+    <Field label={typedCoordinates ? label : `${label} · not captured yet`} hint={hint}>
       <LocationCapture onCapture={replacePosition} />
       {typedCoordinates ? (
         <>
@@ -99,6 +100,12 @@ export function LocationField<Values extends FieldValues, Output>({
             value={typedCoordinates}
             onChange={(coordinates) => onChange({ ...input, typedCoordinates: coordinates })}
             isInvalid={fieldState.invalid}
+          />
+          <Button
+            label="Cancel"
+            accessibilityLabel="Cancel location edit"
+            variant="card"
+            onPress={() => onChange({ ...input, typedCoordinates: null })}
           />
           {position && (
             <Button
