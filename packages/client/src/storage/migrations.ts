@@ -1,3 +1,11 @@
+/** Returns a trigger statement that adds `delta` to `rod_counts` if the rod in `row` is live. */
+function buildRodCountUpdate(row: "old" | "new", delta: 1 | -1): string {
+  return `INSERT INTO rod_counts
+    SELECT ${row}.parent_id, coalesce(json_extract(${row}.payload, '$.lengthFt'), 0), ${delta}
+    WHERE ${row}.deleted = 0
+    ON CONFLICT DO UPDATE SET rod_count = rod_count + excluded.rod_count;`;
+}
+
 /**
  * The schema of an account's database. `PRAGMA user_version` counts the applied migrations.
  * Append new ones; never edit a released one, and never rebuild a database: it holds unsent work.
@@ -19,6 +27,24 @@ export const ACCOUNT_MIGRATIONS: readonly string[] = [
   CREATE INDEX records_by_update ON records (project_id, updated_at);
   CREATE INDEX time_entries_by_date ON records (entity, deleted, json_extract(payload, '$.date'))
     WHERE entity = 'timeEntry';
+  CREATE INDEX rods_by_capture_time
+    ON records (parent_id, entity, deleted, json_extract(payload, '$.capturedAt'))
+    WHERE entity = 'rod';
+
+  -- The live rods of each bore by their own length, which is 0 for a rod that has none.
+  -- Footage is summed from this table, so its cost does not grow with the rod count.
+  CREATE TABLE rod_counts (
+    bore_log_id TEXT,
+    length_ft REAL NOT NULL,
+    rod_count INTEGER NOT NULL,
+    UNIQUE (bore_log_id, length_ft)
+  );
+  CREATE TRIGGER count_inserted_rod AFTER INSERT ON records WHEN new.entity = 'rod'
+    BEGIN ${buildRodCountUpdate("new", 1)} END;
+  CREATE TRIGGER count_updated_rod AFTER UPDATE ON records WHEN new.entity = 'rod'
+    BEGIN ${buildRodCountUpdate("old", -1)} ${buildRodCountUpdate("new", 1)} END;
+  CREATE TRIGGER count_removed_rod AFTER DELETE ON records WHEN old.entity = 'rod'
+    BEGIN ${buildRodCountUpdate("old", -1)} END;
 
   CREATE TABLE outbox (
     position INTEGER PRIMARY KEY,
