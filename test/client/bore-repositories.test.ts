@@ -95,6 +95,32 @@ describe("a new bore", () => {
     expect(device.boreLogs.getBoreLog(newBore.boreLogId).rodLengthFt).toBe(15);
   });
 
+  test("takes the equipment and crew of the previous bore, and not its route", async () => {
+    const { device, projectId, boreLogId } = await createSyncFixture();
+    const expectedFields = {
+      holeDiameterIn: 6,
+      product: "HDPE",
+      rig: "Rig 2",
+      operatorName: "Operator",
+      locatorName: "Locator",
+    };
+    device.boreLogs.updateBoreLog(boreLogId, {
+      ...expectedFields,
+      street: "Maple",
+      startStationFt: 150,
+      status: "complete",
+    });
+
+    const boreLog = device.boreLogs.createBoreLog(projectId);
+
+    expect(boreLog).toMatchObject({
+      ...expectedFields,
+      street: "",
+      startStationFt: null,
+      status: null,
+    });
+  });
+
   test("takes a name that no other bore has", async () => {
     const { device, projectId, boreLogId } = await createSyncFixture();
     device.boreLogs.createBoreLog(projectId);

@@ -1,46 +1,96 @@
 import {
+  analyzeBore,
   DEFAULT_DEPTH_UNIT,
   getDistanceUnit,
   METERS_PER_FOOT,
+  readRecord,
   toCalendarDate,
+  type BoreAnalysis,
   type BoreLog,
   type Entity,
   type EntityFields,
 } from "@rodbook/domain";
 
 import { Repository } from "../records/repository";
+import { DRILLED_FT, LAST_CAPTURED_AT, ROD_COUNT, WITH_PROJECT_BORES } from "./footage-sql";
+import { RodRepository } from "./rod-repository";
 
 const DEFAULT_ROD_LENGTHS_FT = { ft: 10, m: 3 / METERS_PER_FOOT };
+const ORDER_BY_NEWEST = "ORDER BY date DESC, createdAt DESC, id DESC";
 
 export type BoreLogChanges = Partial<Omit<EntityFields<"boreLog">, "projectId" | "createdAt">>;
 
 export interface BoreLogSummary extends BoreLog {
   rodCount: number;
+  drilledFt: number;
 }
 
-function getRecencyKey(boreLog: BoreLog): string {
-  return `${boreLog.date} ${boreLog.createdAt ?? boreLog.updatedAt} ${boreLog.id}`;
+export interface BoreOverview {
+  boreCount: number;
+  newestName: string | null;
+  /** Of the bores that are still drilling, the one that was last created or given a rod. */
+  activeBore: BoreLog | null;
 }
 
 export class BoreLogRepository extends Repository {
   /** Returns the project's bores, newest first. */
   listBoreLogs(projectId: string): BoreLogSummary[] {
-    const { records } = this.store;
-    return records
-      .listByProject("boreLog", projectId)
-      .sort((left, right) => (getRecencyKey(left) < getRecencyKey(right) ? 1 : -1))
-      .map((boreLog) => ({ ...boreLog, rodCount: records.countByParent("rod", boreLog.id) }));
+    return this.store.database
+      .selectRows<{ payload: string; rodCount: number; drilledFt: number }>(
+        `${WITH_PROJECT_BORES}
+         SELECT payload, ${ROD_COUNT} AS rodCount, ${DRILLED_FT} AS drilledFt
+         FROM bore ${ORDER_BY_NEWEST}`,
+        [projectId],
+      )
+      .map(({ payload, ...totals }) =>
+        Object.assign(readRecord("boreLog", JSON.parse(payload)), totals),
+      );
+  }
+
+  getBoreOverview(projectId: string): BoreOverview {
+    const [{ activeId, ...overview }] = this.store.database.selectRows<{
+      boreCount: number;
+      newestName: string | null;
+      activeId: string | null;
+    }>(
+      `${WITH_PROJECT_BORES}
+       SELECT (SELECT count(*) FROM bore) AS boreCount,
+         (SELECT json_extract(payload, '$.name') FROM bore ${ORDER_BY_NEWEST} LIMIT 1) AS newestName,
+         (SELECT id FROM bore WHERE status = 'drilling'
+          ORDER BY coalesce(${LAST_CAPTURED_AT}, createdAt) DESC
+          LIMIT 1) AS activeId`,
+      [projectId],
+    );
+    return { ...overview, activeBore: activeId ? this.getBoreLog(activeId) : null };
   }
 
   getBoreLog(boreLogId: string): BoreLog | null {
     return this.store.records.getLiveRecord("boreLog", boreLogId);
   }
 
+  /** Returns null if the bore or its project is deleted or absent. */
+  getBoreAnalysis(boreLogId: string): BoreAnalysis | null {
+    const { records } = this.store;
+    const boreLog = this.getBoreLog(boreLogId);
+    const project = boreLog && records.getLiveRecord("project", boreLog.projectId);
+    if (!project) return null;
+    return analyzeBore({
+      project,
+      boreLog,
+      rods: new RodRepository(this.store).listRods(boreLogId),
+      crossings: records.listByParent("crossing", boreLogId),
+      utilities: records.listByProject("utility", project.id),
+    });
+  }
+
   countChildren(boreLogId: string, entity: Entity): number {
     return this.store.records.countByParent(entity, boreLogId);
   }
 
-  /** Creates a bore with an unused name, today's date and the last rod length used. */
+  /**
+   * Creates a bore with an unused name, today's date, the last rod length used, and the equipment
+   * and crew of the project's previous bore.
+   */
   createBoreLog(projectId: string, fields: BoreLogChanges = {}): BoreLog {
     const { records, preferences, clock, generateId } = this.store;
     const boreLogs = this.listBoreLogs(projectId);
@@ -54,6 +104,11 @@ export class BoreLogRepository extends Repository {
         preferences.getValue<number>(getRodLengthKey(distanceUnit)) ??
         previousBoreLog?.rodLengthFt ??
         DEFAULT_ROD_LENGTHS_FT[distanceUnit],
+      holeDiameterIn: previousBoreLog?.holeDiameterIn,
+      product: previousBoreLog?.product,
+      rig: previousBoreLog?.rig,
+      operatorName: previousBoreLog?.operatorName,
+      locatorName: previousBoreLog?.locatorName,
       createdAt: previousBoreLog?.createdAt
         ? clock.getTimestampAfter(previousBoreLog.createdAt)
         : clock.getTimestamp(),
@@ -79,6 +134,15 @@ export class BoreLogRepository extends Repository {
     this.store.records.deleteRecords("boreLog", [boreLogId]);
   }
 
+  /** The setting does not sync: only the device that follows the drill head should store fixes. */
+  isAutomaticGpsEnabled(boreLogId: string): boolean {
+    return this.store.preferences.getValue<boolean>(getAutomaticGpsKey(boreLogId)) ?? false;
+  }
+
+  setAutomaticGpsEnabled(boreLogId: string, isEnabled: boolean): void {
+    this.store.preferences.setValue(getAutomaticGpsKey(boreLogId), isEnabled);
+  }
+
   private getProjectDistanceUnit(projectId: string): "ft" | "m" {
     return getDistanceUnit(
       this.store.records.getRecord("project", projectId)?.depthUnit ?? DEFAULT_DEPTH_UNIT,
@@ -89,6 +153,10 @@ export class BoreLogRepository extends Repository {
 /** Metric and imperial projects each keep their own last rod length. */
 function getRodLengthKey(distanceUnit: string): string {
   return `lastRodLengthFt:${distanceUnit}`;
+}
+
+function getAutomaticGpsKey(boreLogId: string): string {
+  return `automaticGps:${boreLogId}`;
 }
 
 function findUnusedName(boreLogs: readonly BoreLog[]): string {

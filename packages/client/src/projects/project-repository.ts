@@ -1,11 +1,14 @@
 import {
+  addCalendarDays,
   buildProjectSnapshot,
+  parseCalendarDate,
   readRecord,
   type EntityFields,
   type Project,
   type ProjectSnapshot,
 } from "@rodbook/domain";
 
+import { DRILLED_FT, DRILLED_FT_IN_PERIOD, WITH_PROJECT_BORES } from "../bores/footage-sql";
 import { Repository } from "../records/repository";
 
 export type ProjectSettings = Omit<
@@ -22,6 +25,14 @@ export interface ProjectSummary extends ProjectWithRole {
   /** The latest `updatedAt` of the project and its records. */
   lastActivityAt: string;
   pendingCount: number;
+}
+
+/** Footage excludes abandoned bores. */
+export interface ProjectTotals {
+  drilledFt: number;
+  todayDrilledFt: number;
+  utilityCount: number;
+  potholedCount: number;
 }
 
 export class ProjectRepository extends Repository {
@@ -63,6 +74,26 @@ export class ProjectRepository extends Repository {
       )
       .map(({ entity, payload }) => ({ entity, payload: JSON.parse(payload) }));
     return buildProjectSnapshot(project, records);
+  }
+
+  /** `today` is a local date. Rods that were cloned with the project never count toward it. */
+  getProjectTotals(project: Project, today: string): ProjectTotals {
+    const { database, records } = this.store;
+    const cloneTimeMs = project.clonedFromId ? Date.parse(project.createdAt) : 0;
+    const startTime = new Date(Math.max(parseCalendarDate(today).getTime(), cloneTimeMs));
+    const endTime = parseCalendarDate(addCalendarDays(today, 1));
+    const [footage] = database.selectRows<{ drilledFt: number; todayDrilledFt: number }>(
+      `${WITH_PROJECT_BORES}
+       SELECT total(${DRILLED_FT}) AS drilledFt, total(${DRILLED_FT_IN_PERIOD}) AS todayDrilledFt
+       FROM bore WHERE status <> 'abandoned'`,
+      [project.id, startTime.toISOString(), endTime.toISOString()],
+    );
+    const utilities = records.listByProject("utility", project.id);
+    return {
+      ...footage,
+      utilityCount: utilities.length,
+      potholedCount: utilities.filter((utility) => utility.potholed).length,
+    };
   }
 
   createProject(settings: ProjectSettings): Project {

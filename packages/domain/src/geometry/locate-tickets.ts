@@ -11,6 +11,8 @@ type TicketPeriod = Pick<LocateTicket, "ticketNumber" | "startDate" | "expiryDat
 export interface LocateTicketStatus {
   kind: "valid" | "expiring" | "noneValid";
   message: string;
+  /** A form of `message` that fits one line. */
+  summary: string;
 }
 
 function countDaysBetween(startDate: string, endDate: string): number {
@@ -42,8 +44,9 @@ export function getLocateTicketStatus(
     ({ startDate, expiryDate }) => startDate <= today && today <= expiryDate,
   );
   if (validTicket === undefined) {
-    const message = `No 811 ticket is valid today. ${describeLapse(sortedTickets, today)}`;
-    return { kind: "noneValid", message };
+    const summary = "No 811 ticket is valid today";
+    const message = `${summary}. ${describeLapse(sortedTickets, today)}`;
+    return { kind: "noneValid", message, summary };
   }
 
   let lastTicket = validTicket;
@@ -54,7 +57,17 @@ export function getLocateTicketStatus(
 
   const { ticketNumber, expiryDate } = lastTicket;
   const expiryPhrase = EXPIRY_PHRASES.at(countDaysBetween(today, expiryDate));
-  return expiryPhrase === undefined
-    ? { kind: "valid", message: `811 ticket valid through ${formatCalendarDate(expiryDate)}.` }
-    : { kind: "expiring", message: `811 ticket ${ticketNumber} expires ${expiryPhrase}.` };
+  if (expiryPhrase === undefined) {
+    const dateText = formatCalendarDate(expiryDate);
+    return {
+      kind: "valid",
+      message: `811 ticket valid through ${dateText}.`,
+      summary: `Valid through ${dateText}`,
+    };
+  }
+  return {
+    kind: "expiring",
+    message: `811 ticket ${ticketNumber} expires ${expiryPhrase}.`,
+    summary: `811 ticket expires ${expiryPhrase}`,
+  };
 }

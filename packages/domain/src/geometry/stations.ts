@@ -44,6 +44,11 @@ export function formatStationInput(stationFt: number | null, unit: DepthUnit): s
   return stationFt === null ? "" : formatStation(stationFt, unit, 2).replace(/\.00$|0$/, "");
 }
 
+/** Returns one station in both of the notations that `parseStation` accepts. */
+export function getStationExample(unit: DepthUnit): string {
+  return STATION_NOTATIONS[getDistanceUnit(unit)].example;
+}
+
 /** Rewrites `1+50,5` as `150.5`, and returns a plain distance unchanged. */
 function removePlusNotation(text: string, distanceUnit: "ft" | "m"): ParseResult<string> {
   const { offsetDigits, example } = STATION_NOTATIONS[distanceUnit];
