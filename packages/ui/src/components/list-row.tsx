@@ -16,6 +16,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   accessory?: ReactNode;
+  /** An icon at the end of the row. Unlike `accessory`, it never wraps. */
+  trailing?: ReactNode;
   /** A control beside the row's own touch target. It replaces the chevron. */
   action?: ReactNode;
   hasChevron?: boolean;
@@ -33,6 +35,7 @@ export function ListRow({
   icon,
   leading,
   accessory,
+  trailing,
   action,
   hasChevron = true,
   onPress,
@@ -53,6 +56,7 @@ export function ListRow({
         </View>
         {accessory}
       </View>
+      {trailing}
     </>
   );
   return (

@@ -1,16 +1,19 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, IconButton } from "./button";
 import { Modal } from "./modal";
+import { SheetBody } from "./sheet-body";
 import { Text } from "./text";
 
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Stays in view under `children`, which scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -18,8 +21,9 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. `children` render through a portal, one update
  * late, so keep the state of a text input in a component inside the sheet.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + 16;
   return (
     <Modal isOpen onClose={onClose} className="size-full">
       <Modal.Backdrop aria-hidden className="absolute inset-0 bg-black/60" />
@@ -38,11 +42,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               </Text>
               <IconButton icon="close" label="Close" color="muted-foreground" onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-              <View className="gap-3 px-4 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
-                {children}
+            <SheetBody paddingBottom={footer ? 0 : paddingBottom}>{children}</SheetBody>
+            {footer ? (
+              <View className="px-4 pt-3" style={{ paddingBottom }}>
+                {footer}
               </View>
-            </ScrollView>
+            ) : null}
           </Modal.Content>
         </Animated.View>
       </KeyboardAvoidingView>
