@@ -119,6 +119,32 @@ describe("Project Settings", () => {
     });
   });
 
+  test("saves the permit number and the limits", async () => {
+    const { phone, projectId } = await editClient();
+
+    await fillField("Permit number", "ROW-31");
+    await fillField("Minimum depth, feet", "3");
+    await fillField("Maximum pitch change per rod", "7,5");
+    await fillField("Minimum clearance, inches", "6");
+    await pressControls("Save");
+
+    expect(phone.projects.getProject(projectId)).toMatchObject({
+      permitNumber: "ROW-31",
+      minDepthIn: 36,
+      maxPitchChangePct: 7.5,
+      minClearanceIn: 6,
+    });
+  });
+
+  test("a change of unit leaves a limit unchanged", async () => {
+    const { phone, projectId } = await openProjects();
+    phone.projects.updateProject(projectId, { minDepthIn: 36 });
+
+    await pressControls(/^Maple Street/, "Project settings", "Meters", "Save");
+
+    expect(phone.projects.getProject(projectId)).toMatchObject({ depthUnit: "m", minDepthIn: 36 });
+  });
+
   test("deleting says what the project holds, then returns to Projects", async () => {
     await openProjects();
 
@@ -129,9 +155,10 @@ describe("Project Settings", () => {
     expect(await screen.findByText(/^No projects yet/)).toBeOnTheScreen();
   });
 
-  test("a member can neither edit nor delete", async () => {
+  test("a member reads the limits, and can neither edit nor delete", async () => {
     const { phone: ownerPhone, user } = await createSignedInPhone();
     const { projectId } = createBoreFixture(ownerPhone);
+    ownerPhone.projects.updateProject(projectId, { minClearanceIn: 24 });
     await ownerPhone.syncNow();
     const member = await createTestUser({ companyId: user.companyId });
     await assignTestProject(projectId, member.id);
@@ -140,8 +167,41 @@ describe("Project Settings", () => {
     await phone.openApp(`/project-settings/${projectId}`);
 
     await screen.findByText("Only the project's owner can change these settings.");
+    expect(screen.getByText("2′ 0″")).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Save|Delete project/)).toBeNull();
   });
+});
+
+describe("Project Home", () => {
+  test("shows the footage of a rod added since it was last in view", async () => {
+    await openProjects();
+    await pressControls(/^Maple Street/, "Continue Bore 1", "Same", "Add rod");
+
+    await goBack();
+
+    expect(await findControl("Drilled: 30 ft")).toBeOnTheScreen();
+    expect(await findControl("Today: 30 ft")).toBeOnTheScreen();
+  });
+
+  test("and the bore list read no footage while the editor covers them", async () => {
+    const { phone } = await openProjects();
+    await pressControls(/^Maple Street/, /^Bores/, /^Bore 1/, "Same");
+    const selectRows = jest.spyOn(phone.store.database, "selectRows");
+
+    await pressControls("Add rod");
+    await findControl(/^Rod 3,/);
+
+    expect(selectRows.mock.calls.filter(([sql]) => sql.includes("FROM bore"))).toEqual([]);
+  });
+});
+
+test("the bore list shows each bore's footage and status", async () => {
+  const { phone, boreLogId } = await openProjects();
+  phone.boreLogs.updateBoreLog(boreLogId, { status: "complete", date: "2027-01-08" });
+
+  await pressControls(/^Maple Street/, /^Bores/);
+
+  expect(await screen.findByText("20 ft · 2 rods Complete · Jan 8, 2027")).toBeOnTheScreen();
 });
 
 test("a bore is deleted from the list after a confirmation", async () => {

@@ -1,3 +1,4 @@
+import { BoreLogRepository } from "@rodbook/client/bores";
 import { act, screen } from "@testing-library/react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -109,6 +110,36 @@ describe("adding", () => {
     await screen.findByLabelText(/^Rod 4,/);
 
     expect(screen.getByLabelText(/^Rod 2,/).props === expectedProps).toBe(true);
+  });
+
+  test("the row that loses the tint does not render again", async () => {
+    await openBore({ depthsIn: [48] });
+    const expectedProps = (await screen.findByLabelText(/^Rod 1,/)).props;
+
+    await pressControls("Same", "Add rod");
+    const newestRow = await screen.findByLabelText(/^Rod 2,/);
+
+    expect(newestRow).toContainElement(screen.getByTestId("rod-highlight"));
+    expect(screen.getByLabelText(/^Rod 1,/).props === expectedProps).toBe(true);
+  });
+
+  test("a key press renders no row", async () => {
+    await openBore({ depthsIn: [48] });
+    const expectedProps = (await screen.findByLabelText(/^Rod 1,/)).props;
+
+    await pressControls("4", "Next", "6");
+
+    expect(screen.getByLabelText(/^Rod 1,/).props === expectedProps).toBe(true);
+  });
+
+  test("a key press runs no analysis", async () => {
+    await openBore({ depthsIn: [48] });
+    await pressControls("4");
+    const getBoreAnalysis = jest.spyOn(BoreLogRepository.prototype, "getBoreAnalysis");
+
+    await pressControls("Next", "6");
+
+    expect(getBoreAnalysis).not.toHaveBeenCalled();
   });
 });
 

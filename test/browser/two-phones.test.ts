@@ -51,14 +51,26 @@ test("a rod logged in airplane mode in one browser profile reaches another", asy
   expect(await secondPhone.getControl(/^Rod 1,/).textContent()).toContain("54″");
 });
 
-test("two rows stay visible above the keypad at 360×640", async () => {
+test("two rows stay visible above the keypad at 360×640, with a ticket warning and the next crossing", async () => {
   const phone = await openPhone(DEV_USERS.foreman, { width: 360, height: 640 });
 
   await phone.pressControls(/^Maple Street/, /^Bores/, /^HH-3 to HH-4/);
+  await phone.waitForText("811 ticket expires in 2 days");
+  await phone.waitForText(/^Electric in \d+ ft/);
 
   const rowBox = await phone.getControl(/^Rod 12,/).boundingBox();
   const headerBox = await phone.page.getByText("#", { exact: true }).boundingBox();
   const keypadBox = await phone.page.getByText("Rod 13", { exact: true }).boundingBox();
   const tableHeight = keypadBox.y - (headerBox.y + headerBox.height);
   expect(tableHeight - TABLE_MARGINS_PX).toBeGreaterThanOrEqual(2 * rowBox.height);
+});
+
+test("the keypad stays on a 360×640 screen with large text", async () => {
+  const phone = await openPhone(DEV_USERS.foreman, { width: 360, height: 640 });
+  await phone.pressControls(/^Maple Street/, "Continue HH-3 to HH-4");
+
+  await phone.pressDeviceControl("Large text");
+
+  const buttonBox = await phone.getControl("Add rod").boundingBox();
+  expect(buttonBox.y + buttonBox.height).toBeLessThanOrEqual(640);
 });

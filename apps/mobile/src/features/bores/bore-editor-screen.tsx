@@ -1,37 +1,49 @@
-import { listChoices, ScrollScreen, SegmentedControl } from "@rodbook/ui";
+import type { Rod } from "@rodbook/domain";
+import { listChoices, SegmentedControl } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
-import { RecordPhotos } from "../photos/record-photos";
+import { ProfilePanel } from "../profile/components/profile-panel";
 import { ReadOnlyMessage } from "../projects/components/read-only-message";
 import { BoreReportButton } from "../reports/components/bore-report-button";
-import { SignOffSection } from "../sign-offs/components/sign-off-section";
 import { RodsPanel } from "../rods/components/rods-panel";
 import { useIsShortScreen } from "../rods/use-is-short-screen";
 import { useKeypadState, useKeypadStore } from "../rods/use-keypad-store";
-import { BoreSummary } from "./components/bore-summary";
-import { useBoreWithProject, type BoreWithProject } from "./use-bore-logs";
+import { TicketWarning } from "../tickets/components/ticket-warning";
+import { DetailsPanel } from "./components/details-panel";
+import { useStoreRodWaypoint } from "./use-automatic-gps";
+import { useBoreAnalysis, useBoreWithProject, type AnalyzedBore } from "./use-bore-logs";
 
-const SEGMENT_LABELS = { rods: "Rods", details: "Details" };
+const SEGMENT_LABELS = { rods: "Rods", profile: "Profile", details: "Details" };
 
 function BoreEditor({
   boreLog,
   project,
+  analysis,
   initialRodId,
-}: BoreWithProject & { initialRodId?: string }): ReactNode {
+}: AnalyzedBore & { initialRodId?: string }): ReactNode {
   const [segment, setSegment] = useState<keyof typeof SEGMENT_LABELS>("rods");
   const keypadStore = useKeypadStore(boreLog.id, project.depthUnit, initialRodId);
   const isKeypadOpen =
     useKeypadState(keypadStore, (state) => state.isOpen) && project.role !== "unassigned";
+  const isRodSelected = useKeypadState(keypadStore, (state) => state.selection !== null);
   const isCompact = useIsShortScreen() && isKeypadOpen && segment === "rods";
+  // The position is watched here, so that the fix stays fresh while the keypad is hidden.
+  const storeRodWaypoint = useStoreRodWaypoint(boreLog.id);
+
+  function editRod(rod: Rod): void {
+    keypadStore.selectRod("edit", rod);
+    setSegment("rods");
+  }
 
   return (
     <View className="flex-1">
       <ScreenHeader title={boreLog.name}>
         <BoreReportButton boreLog={boreLog} project={project} />
       </ScreenHeader>
+      {!(isCompact && isRodSelected) && <TicketWarning project={project} isCompact />}
       {!isCompact && (
         <View className="gap-2 px-4 pt-1 pb-2">
           <SegmentedControl
@@ -47,20 +59,16 @@ function BoreEditor({
         <RodsPanel
           boreLog={boreLog}
           project={project}
+          analysis={analysis}
           keypadStore={keypadStore}
           isKeypadOpen={isKeypadOpen}
+          onRodAppended={storeRodWaypoint}
         />
       )}
-      {segment === "details" && (
-        <ScrollScreen>
-          <RecordPhotos
-            parent={{ projectId: project.id, parentType: "bore", parentId: boreLog.id }}
-            isReadOnly={project.role === "unassigned"}
-          />
-          <BoreSummary boreLog={boreLog} project={project} />
-          <SignOffSection boreLog={boreLog} project={project} />
-        </ScrollScreen>
+      {segment === "profile" && (
+        <ProfilePanel boreLog={boreLog} project={project} analysis={analysis} onEditRod={editRod} />
       )}
+      {segment === "details" && <DetailsPanel boreLog={boreLog} project={project} />}
     </View>
   );
 }
@@ -73,12 +81,14 @@ interface BoreEditorScreenProps {
 
 export function BoreEditorScreen({ boreLogId, initialRodId }: BoreEditorScreenProps): ReactNode {
   const bore = useBoreWithProject(boreLogId);
-  if (!bore) return <MissingRecordScreen noun="bore" />;
+  const analysis = useBoreAnalysis(boreLogId);
+  if (!bore || !analysis) return <MissingRecordScreen noun="bore" />;
   // The keypad's store is created for one bore and one unit.
   return (
     <BoreEditor
       key={`${boreLogId}:${bore.project.depthUnit}`}
       {...bore}
+      analysis={analysis}
       initialRodId={initialRodId}
     />
   );

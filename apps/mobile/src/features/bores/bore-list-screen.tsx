@@ -1,11 +1,11 @@
-import { formatCalendarDate, formatCount, type BoreLog } from "@rodbook/domain";
-import { Button, EmptyState, IconButton, ListRow, ListScreen } from "@rodbook/ui";
-import { router } from "expo-router";
+import type { BoreLog } from "@rodbook/domain";
+import { Button, EmptyState, IconButton, ListScreen } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
 import { useProject } from "../projects/use-projects";
+import { BoreRow } from "./components/bore-row";
 import { DeleteBoreSheet } from "./components/delete-bore-sheet";
 import { useBoreLogs } from "./use-bore-logs";
 import { useStartBore } from "./use-start-bore";
@@ -26,20 +26,10 @@ export function BoreListScreen({ projectId }: { projectId: string }): ReactNode 
       <ListScreen
         items={boreLogs}
         renderItem={(boreLog) => (
-          <ListRow
-            title={boreLog.name}
-            description={`${formatCalendarDate(boreLog.date)} · ${formatCount(boreLog.rodCount, "rod")}`}
-            onPress={() => router.navigate(`/bores/${boreLog.id}`)}
-            action={
-              isWritable && (
-                <IconButton
-                  icon="trash-can-outline"
-                  label={`Delete ${boreLog.name}`}
-                  color="muted-foreground"
-                  onPress={() => setBoreToDelete(boreLog)}
-                />
-              )
-            }
+          <BoreRow
+            boreLog={boreLog}
+            unit={project.depthUnit}
+            onDelete={isWritable ? () => setBoreToDelete(boreLog) : null}
           />
         )}
         emptyState={

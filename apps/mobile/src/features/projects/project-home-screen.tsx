@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
 import { BoresSectionRow } from "../bores/components/bores-section-row";
+import { ContinueBoreButton } from "../bores/components/continue-bore-button";
 import { ProjectTotals } from "../bores/components/project-totals";
 import { FilesSectionRow } from "../documents/components/files-section-row";
 import { SiteSectionRows } from "../site-records/components/site-section-rows";
@@ -36,6 +37,7 @@ export function ProjectHomeScreen({ projectId }: { projectId: string }): ReactNo
       <ReadOnlyMessage project={project} />
       <TicketWarning project={project} />
       <ProjectTotals project={project} />
+      <ContinueBoreButton project={project} />
       <RowGroup>
         <BoresSectionRow project={project} />
         <SiteSectionRows project={project} />

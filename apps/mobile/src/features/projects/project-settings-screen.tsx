@@ -1,15 +1,23 @@
 import { ProjectRepository } from "@rodbook/client/projects";
-import { DEPTH_UNIT_LABELS, NO_VALUE, type Project } from "@rodbook/domain";
-import { ListRow, Message, RowGroup, ScrollScreen } from "@rodbook/ui";
+import {
+  DEPTH_UNIT_LABELS,
+  formatLength,
+  formatNumber,
+  NO_VALUE,
+  type Project,
+} from "@rodbook/domain";
+import { ListRow, Message, RowGroup, ScrollScreen, Section } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
+import { ErrorBanner } from "../../forms/error-banner";
 import { FormScreen } from "../../forms/form-screen";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
 import { DeleteProjectButton } from "./components/delete-project-button";
+import { LimitFields } from "./components/limit-fields";
 import { ProjectFields } from "./components/project-fields";
 import { getProjectFormValues, projectFormSchema } from "./project-form";
 import { useProject } from "./use-projects";
@@ -31,14 +39,16 @@ function OwnerSettings({ project }: { project: Project }): ReactNode {
   }
 
   return (
-    <FormScreen title={TITLE} form={form}>
+    <FormScreen title={TITLE} form={form} banner={<ErrorBanner control={form.control} />}>
       <ProjectFields control={form.control} />
+      <LimitFields control={form.control} />
       <DeleteProjectButton project={project} onDeleted={handleDeleted} />
     </FormScreen>
   );
 }
 
 function MemberSettings({ project }: { project: Project }): ReactNode {
+  const { depthUnit, maxPitchChangePct } = project;
   return (
     <ScrollScreen>
       <ScreenHeader title={TITLE} />
@@ -47,8 +57,27 @@ function MemberSettings({ project }: { project: Project }): ReactNode {
         <ListRow title="Project name" description={project.name} />
         <ListRow title="Job number" description={project.jobNumber || NO_VALUE} />
         <ListRow title="Client" description={project.client || NO_VALUE} />
-        <ListRow title="Depth unit" description={DEPTH_UNIT_LABELS[project.depthUnit]} />
+        <ListRow title="Depth unit" description={DEPTH_UNIT_LABELS[depthUnit]} />
       </RowGroup>
+      <Section title="Permit and limits">
+        <RowGroup>
+          <ListRow title="Permit number" description={project.permitNumber || NO_VALUE} />
+          <ListRow
+            title="Minimum depth"
+            description={formatLength(project.minDepthIn, depthUnit)}
+          />
+          <ListRow
+            title="Maximum pitch change per rod"
+            description={
+              maxPitchChangePct === null ? NO_VALUE : `${formatNumber(maxPitchChangePct)}%`
+            }
+          />
+          <ListRow
+            title="Minimum clearance"
+            description={formatLength(project.minClearanceIn, depthUnit)}
+          />
+        </RowGroup>
+      </Section>
     </ScrollScreen>
   );
 }

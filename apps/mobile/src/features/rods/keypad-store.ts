@@ -93,15 +93,16 @@ export class KeypadStore {
    * Runs `writeRod` and clears the saved reading's draft in one transaction, so that a kill can
    * neither lose the reading nor offer it again. If that throws, the typed reading stays.
    */
-  commitInput(writeRod: () => void): void {
+  commitInput<Result>(writeRod: () => Result): Result {
     const appendInput = this.state.selection ? this.state.appendInput : this.createBlankInput();
     const draft: KeypadDraft = { appendInput, selection: null };
-    this.store.database.runInTransaction(() => {
-      writeRod();
+    const result = this.store.database.runInTransaction(() => {
       if (isBlankInput(appendInput)) this.store.drafts.deleteValue(this.draftKey);
       else this.store.drafts.setValue(this.draftKey, draft);
+      return writeRod();
     });
     this.setState(draft);
+    return result;
   }
 
   private createBlankInput(): ReadingInput {

@@ -1,4 +1,5 @@
 import { RodRepository } from "@rodbook/client/bores";
+import type { Rod } from "@rodbook/domain";
 import { useRef, useState } from "react";
 
 import { useRepository } from "../../state/account-context";
@@ -17,18 +18,23 @@ interface ReadingSubmission {
   closeBlankConfirmation(): void;
 }
 
-/** Validates the keypad's reading and saves it as a new, inserted or edited rod. */
-export function useSubmitReading(boreLogId: string, keypadStore: KeypadStore): ReadingSubmission {
+/**
+ * Validates the keypad's reading and saves it as a new, inserted or edited rod. `onRodAppended` is
+ * called after the commit, and not for an inserted or edited rod.
+ */
+export function useSubmitReading(
+  boreLogId: string,
+  keypadStore: KeypadStore,
+  onRodAppended: (rod: Rod) => void,
+): ReadingSubmission {
   const services = useServices();
   const rodRepository = useRepository(RodRepository);
   const runWrite = useLocalWrite();
   const lastSaveRef = useRef<{ timeMs: number; state: KeypadState } | null>(null);
   const [isConfirmingBlank, setIsConfirmingBlank] = useState(false);
 
-  function writeRod(selection: RodSelection | null, reading: Reading): void {
-    if (!selection) {
-      rodRepository.appendRod(boreLogId, reading);
-    } else if (selection.mode === "insert") {
+  function writeSelectedRod(selection: RodSelection, reading: Reading): void {
+    if (selection.mode === "insert") {
       rodRepository.insertRodBefore(selection.rodId, reading);
     } else {
       const { depthIn, pitchPct } = selection.originalReading;
@@ -39,9 +45,18 @@ export function useSubmitReading(boreLogId: string, keypadStore: KeypadStore): R
     }
   }
 
-  function saveReading(reading: Reading): void {
+  function commitReading(reading: Reading): void {
     const { selection } = keypadStore.getState();
-    const isSaved = runWrite(() => keypadStore.commitInput(() => writeRod(selection, reading)));
+    if (selection) {
+      keypadStore.commitInput(() => writeSelectedRod(selection, reading));
+    } else {
+      const rod = keypadStore.commitInput(() => rodRepository.appendRod(boreLogId, reading));
+      onRodAppended(rod);
+    }
+  }
+
+  function saveReading(reading: Reading): void {
+    const isSaved = runWrite(() => commitReading(reading));
     if (isSaved)
       lastSaveRef.current = { timeMs: services.getDeviceTimeMs(), state: keypadStore.getState() };
     services.playHaptic(isSaved ? "success" : "error");

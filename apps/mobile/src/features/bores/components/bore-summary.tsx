@@ -1,8 +1,8 @@
-import { formatCalendarDate, formatDistance, NO_VALUE } from "@rodbook/domain";
 import { ListRow, RowGroup, ValueRow } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { listBoreDetails } from "../describe-bore";
 import type { BoreWithProject } from "../use-bore-logs";
 
 export function BoreSummary({ boreLog, project }: BoreWithProject): ReactNode {
@@ -16,12 +16,9 @@ export function BoreSummary({ boreLog, project }: BoreWithProject): ReactNode {
           onPress={() => router.navigate(`/bores/${boreLog.id}/details`)}
         />
       )}
-      <ValueRow label="Bore name" value={boreLog.name} />
-      <ValueRow label="Date" value={formatCalendarDate(boreLog.date)} />
-      <ValueRow label="Rod length" value={formatDistance(boreLog.rodLengthFt, project.depthUnit)} />
-      <ValueRow label="Entry notes" value={boreLog.entryNotes || NO_VALUE} />
-      <ValueRow label="Exit notes" value={boreLog.exitNotes || NO_VALUE} />
-      {boreLog.notes !== "" && <ValueRow label="Notes" value={boreLog.notes} />}
+      {listBoreDetails(boreLog, project.depthUnit).map(([label, text]) => (
+        <ValueRow key={label} label={label} value={text} />
+      ))}
     </RowGroup>
   );
 }

@@ -1,6 +1,29 @@
-import type { ProjectWithRole } from "@rodbook/client/projects";
+import { ProjectRepository, type ProjectWithRole } from "@rodbook/client/projects";
+import { formatDistance, formatNumber, NO_VALUE } from "@rodbook/domain";
+import { StatCard } from "@rodbook/ui";
 import type { ReactNode } from "react";
 
-export function ProjectTotals(props: { project: ProjectWithRole }): ReactNode {
-  return null;
+import { useRepository } from "../../../state/account-context";
+import { useFocusedQuery } from "../../../state/use-focused-query";
+import { useToday } from "../../../state/use-today";
+
+export function ProjectTotals({ project }: { project: ProjectWithRole }): ReactNode {
+  const projectRepository = useRepository(ProjectRepository);
+  const today = useToday();
+  const { drilledFt, todayDrilledFt, potholedCount, utilityCount } = useFocusedQuery({
+    queryKey: ["projectTotals", project.id, today],
+    topics: ["boreLog", "rod", "utility"],
+    readData: () => projectRepository.getProjectTotals(project, today),
+  });
+  const potholedText =
+    utilityCount > 0 ? `${formatNumber(potholedCount)} of ${formatNumber(utilityCount)}` : NO_VALUE;
+  return (
+    <StatCard
+      stats={[
+        { label: "Drilled", value: formatDistance(drilledFt, project.depthUnit) },
+        { label: "Today", value: formatDistance(todayDrilledFt, project.depthUnit) },
+        { label: "Potholed", value: potholedText },
+      ]}
+    />
+  );
 }

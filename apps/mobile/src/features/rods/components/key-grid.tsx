@@ -73,7 +73,8 @@ interface KeyGridProps {
 }
 
 export function KeyGrid({ keypadStore, previousReading }: KeyGridProps): ReactNode {
-  const rowClasses = `flex-row gap-1.5 ${useIsShortScreen() ? "h-12" : "h-14"}`;
+  const isShortScreen = useIsShortScreen();
+  const rowClasses = `flex-row gap-1.5 ${isShortScreen ? "h-12" : "h-14"}`;
   const copyPreviousReading =
     previousReading &&
     (() => keypadStore.editInput(({ unit }) => createReadingInput(previousReading, unit)));
@@ -90,7 +91,7 @@ export function KeyGrid({ keypadStore, previousReading }: KeyGridProps): ReactNo
   }
 
   return (
-    <View className="gap-1.5">
+    <View className={isShortScreen ? "gap-1" : "gap-1.5"}>
       <View className={rowClasses}>
         {["1", "2", "3"].map(renderCharacterKey)}
         <CommandKey

@@ -1,4 +1,11 @@
-import { formatDistance, type NumberedRod } from "@rodbook/domain";
+import {
+  describeDistanceToGo,
+  formatDistance,
+  type BoreAnalysis,
+  type BoreLog,
+  type NumberedRod,
+  type Rod,
+} from "@rodbook/domain";
 import { Button, ConfirmSheet } from "@rodbook/ui";
 import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
@@ -6,14 +13,15 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useServices } from "../../../state/app-context";
-import type { BoreWithProject } from "../../bores/use-bore-logs";
 import type { KeypadStore, RodSelection } from "../keypad-store";
 import { focusField } from "../reading-input";
 import { useIsShortScreen } from "../use-is-short-screen";
 import { useKeypadState } from "../use-keypad-store";
 import { useSubmitReading } from "../use-submit-reading";
+import { AutomaticGpsIndicator } from "./automatic-gps-indicator";
 import { DenseText } from "./dense-text";
 import { KeyGrid } from "./key-grid";
+import { KeypadNotices } from "./keypad-notices";
 import { ReadingFields } from "./reading-fields";
 import { RodActions } from "./rod-actions";
 
@@ -29,43 +37,61 @@ function getTitle(
   return selection.mode === "edit" ? `Edit ${rodName}` : `Insert above ${rodName}`;
 }
 
-interface KeypadProps extends BoreWithProject {
-  rods: readonly NumberedRod[];
-  keypadStore: KeypadStore;
+function describeProgress({ summary, unit }: BoreAnalysis): string {
+  const drilledText = `${formatDistance(summary.drilledFt, unit)} drilled`;
+  if (summary.distanceToGoFt === null) return drilledText;
+  return `${drilledText} · ${describeDistanceToGo(summary.distanceToGoFt, unit)}`;
 }
 
-export function Keypad({ boreLog, project, rods, keypadStore }: KeypadProps): ReactNode {
+interface KeypadProps {
+  boreLog: BoreLog;
+  analysis: BoreAnalysis;
+  keypadStore: KeypadStore;
+  onRodAppended: (rod: Rod) => void;
+}
+
+export function Keypad({ boreLog, analysis, keypadStore, onRodAppended }: KeypadProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   const { appendInput, selection, error } = useKeypadState(keypadStore, (state) => state);
-  const submission = useSubmitReading(boreLog.id, keypadStore);
+  const submission = useSubmitReading(boreLog.id, keypadStore, onRodAppended);
   useFocusEffect(useServices().keepScreenAwake);
 
-  const selectedRod = rods.find((rod) => rod.id === selection?.rodId);
+  const { rods, unit } = analysis;
+  const selectedRod = rods.find(({ rod }) => rod.id === selection?.rodId);
   const editedRod = selection?.mode === "edit" ? selectedRod : undefined;
-  const previousRod = selectedRod ? rods[selectedRod.number - 2] : rods.at(-1);
+  const previousRod = selectedRod ? rods[selectedRod.rod.number - 2] : rods.at(-1);
   const buttonHeightClass = isShortScreen ? "min-h-12" : "min-h-14";
 
   return (
     <View
-      className="gap-1.5 rounded-t-3xl bg-card px-4 pt-2"
-      style={{ paddingBottom: insets.bottom + 8 }}
+      className={`rounded-t-3xl bg-card px-4 pt-2 ${isShortScreen ? "gap-1" : "gap-1.5"}`}
+      style={{ paddingBottom: Math.max(insets.bottom + 4, 8) }}
     >
       {!(isShortScreen && editedRod) && (
         <View className="flex-row items-center justify-between gap-2">
           <DenseText role="heading" variant="heading">
-            {getTitle(selection, selectedRod, rods.length)}
+            {getTitle(selection, selectedRod?.rod, rods.length)}
           </DenseText>
-          <DenseText color="muted-foreground" numberOfLines={1} className="shrink">
-            {`${formatDistance(rods.length * boreLog.rodLengthFt, project.depthUnit)} drilled`}
+          <AutomaticGpsIndicator boreLogId={boreLog.id} />
+          <DenseText
+            color="muted-foreground"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="flex-1 text-right"
+          >
+            {describeProgress(analysis)}
           </DenseText>
         </View>
       )}
+      <KeypadNotices analysis={analysis} editedRod={editedRod} />
       {editedRod && (
         <RodActions
-          key={editedRod.id}
-          rod={editedRod}
-          isLastRod={editedRod.number === rods.length}
+          key={editedRod.rod.id}
+          analyzedRod={editedRod}
+          unit={unit}
+          offsetReference={boreLog.offsetReference}
+          isLastRod={editedRod.rod.number === rods.length}
           keypadStore={keypadStore}
         />
       )}
@@ -74,7 +100,7 @@ export function Keypad({ boreLog, project, rods, keypadStore }: KeypadProps): Re
         error={error}
         onFocusField={(field) => keypadStore.editInput((input) => focusField(input, field))}
       />
-      <KeyGrid keypadStore={keypadStore} previousReading={previousRod ?? null} />
+      <KeyGrid keypadStore={keypadStore} previousReading={previousRod?.rod ?? null} />
       <View className="flex-row gap-1.5">
         {selection && (
           <Button

@@ -1,4 +1,4 @@
-import type { NumberedRod } from "@rodbook/domain";
+import type { AnalyzedRod, DepthUnit } from "@rodbook/domain";
 import { Icon, type IconName } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -32,12 +32,21 @@ function RodAction({ icon, label, color = "primary", onPress }: RodActionProps):
 }
 
 interface RodActionsProps {
-  rod: NumberedRod;
+  analyzedRod: AnalyzedRod;
+  unit: DepthUnit;
+  offsetReference: string;
   isLastRod: boolean;
   keypadStore: KeypadStore;
 }
 
-export function RodActions({ rod, isLastRod, keypadStore }: RodActionsProps): ReactNode {
+export function RodActions({
+  analyzedRod,
+  unit,
+  offsetReference,
+  isLastRod,
+  keypadStore,
+}: RodActionsProps): ReactNode {
+  const { rod } = analyzedRod;
   const { deleteRod, pullBackToRod } = useRodRemoval(keypadStore);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   return (
@@ -62,7 +71,14 @@ export function RodActions({ rod, isLastRod, keypadStore }: RodActionsProps): Re
           onPress={() => pullBackToRod(rod)}
         />
       )}
-      {isNoteOpen && <RodNoteSheet rod={rod} onClose={() => setIsNoteOpen(false)} />}
+      {isNoteOpen && (
+        <RodNoteSheet
+          analyzedRod={analyzedRod}
+          unit={unit}
+          offsetReference={offsetReference}
+          onClose={() => setIsNoteOpen(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,38 +1,98 @@
 import { RodRepository } from "@rodbook/client/bores";
-import type { NumberedRod } from "@rodbook/domain";
-import { Button, Sheet } from "@rodbook/ui";
+import { getLabel, GROUND_TYPE_LABELS, type AnalyzedRod, type DepthUnit } from "@rodbook/domain";
+import { Button, listChoices, Message, Sheet } from "@rodbook/ui";
 import type { ReactNode } from "react";
-import { z } from "zod";
 
-import { notesFieldSchema } from "../../../forms/field-schemas";
+import { ChoiceField } from "../../../forms/choice-field";
+import { LengthField } from "../../../forms/length-field";
 import { TextField } from "../../../forms/text-field";
 import { useDraftForm } from "../../../forms/use-draft-form";
 import { useRepository } from "../../../state/account-context";
+import { getRodChanges, getRodNoteValues, rodNoteSchema, UNCHANGED_GROUND } from "../rod-note-form";
 
-const rodNoteSchema = z.object({ notes: notesFieldSchema });
+const GROUND_CHOICES = listChoices({ [UNCHANGED_GROUND]: "No change", ...GROUND_TYPE_LABELS });
+const SIDE_CHOICES = listChoices({ left: "Left", right: "Right" });
+
+function describeGroundCarry({ rod, groundType }: AnalyzedRod): string {
+  return groundType !== null && rod.groundType === null
+    ? `${getLabel(GROUND_TYPE_LABELS, groundType)} carries forward from an earlier rod.`
+    : "Carries forward until you change it.";
+}
 
 interface RodNoteSheetProps {
-  rod: NumberedRod;
+  analyzedRod: AnalyzedRod;
+  unit: DepthUnit;
+  offsetReference: string;
   onClose: () => void;
 }
 
-export function RodNoteSheet({ rod, onClose }: RodNoteSheetProps): ReactNode {
+export function RodNoteSheet({
+  analyzedRod,
+  unit,
+  offsetReference,
+  onClose,
+}: RodNoteSheetProps): ReactNode {
+  const { rod } = analyzedRod;
   const rodRepository = useRepository(RodRepository);
   const form = useDraftForm({
     draftKey: `rod:${rod.id}`,
     schema: rodNoteSchema,
-    initialValues: { notes: rod.notes },
-    onSave: (_fields, changes) => rodRepository.updateRod(rod.id, changes),
+    initialValues: getRodNoteValues(rod, unit),
+    onSave: (output, changes) =>
+      rodRepository.updateRod(rod.id, getRodChanges(rod, output, changes)),
   });
+  const { control } = form;
 
   async function handleSave(): Promise<void> {
     if (await form.saveForm()) onClose();
   }
 
+  function handleDiscard(): void {
+    form.discardDraft();
+    onClose();
+  }
+
   return (
-    <Sheet title={`Rod ${rod.number}`} onClose={onClose}>
-      <TextField control={form.control} name="notes" label="Note" multiline />
-      <Button label="Save note" onPress={handleSave} />
+    <Sheet
+      title={`Rod ${rod.number}`}
+      onClose={onClose}
+      footer={<Button label="Save note" isDense onPress={handleSave} />}
+    >
+      {form.isRestored && (
+        <Message icon="history" text="These changes are not saved yet.">
+          <Button variant="plain" label="Discard changes" onPress={handleDiscard} />
+        </Message>
+      )}
+      <TextField control={control} name="notes" label="Note" multiline />
+      <ChoiceField
+        control={control}
+        name="groundType"
+        label="Ground"
+        choices={GROUND_CHOICES}
+        hint={describeGroundCarry(analyzedRod)}
+      />
+      <ChoiceField
+        control={control}
+        name="offsetSide"
+        label="Offset side, facing the exit"
+        choices={SIDE_CHOICES}
+      />
+      <LengthField
+        control={control}
+        name="offsetMagnitudeIn"
+        label="Offset"
+        hint={
+          offsetReference
+            ? `From ${offsetReference}.`
+            : "Name what it is measured from in the bore's details."
+        }
+      />
+      <LengthField
+        control={control}
+        name="lengthFt"
+        label="Length of this rod"
+        hint="Leave blank for a full rod."
+      />
     </Sheet>
   );
 }

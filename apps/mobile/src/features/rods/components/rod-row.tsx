@@ -1,25 +1,36 @@
-import { formatLength, formatPitch, type DepthUnit, type NumberedRod } from "@rodbook/domain";
+import {
+  formatLength,
+  formatPitch,
+  formatStation,
+  type AnalyzedRod,
+  type DepthUnit,
+} from "@rodbook/domain";
 import { Icon, SwipeToDelete } from "@rodbook/ui";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { describeRodRow, listRodDetails } from "../describe-rod";
 import type { KeypadStore } from "../keypad-store";
 import { useKeypadState } from "../use-keypad-store";
 import { useRodRemoval } from "../use-rod-removal";
 import { DenseText } from "./dense-text";
+import { RodHighlight } from "./rod-highlight";
 
 export const ROD_ROW_HEIGHT = 48;
 
 export function RodTableHeader(): ReactNode {
   return (
-    <View className="h-8 flex-row items-center px-4">
-      <DenseText color="muted-foreground" className="flex-1 text-sm">
+    <View className="h-7 flex-row items-center px-4">
+      <DenseText color="muted-foreground" className="w-11 text-sm">
         #
+      </DenseText>
+      <DenseText color="muted-foreground" className="flex-1 text-sm">
+        Station
       </DenseText>
       <DenseText color="muted-foreground" className="text-right text-sm">
         Depth
       </DenseText>
-      <DenseText color="muted-foreground" className="w-20 text-right text-sm">
+      <DenseText color="muted-foreground" className="w-18 text-right text-sm">
         Pitch %
       </DenseText>
     </View>
@@ -27,39 +38,63 @@ export function RodTableHeader(): ReactNode {
 }
 
 interface RodRowProps {
-  rod: NumberedRod;
+  analyzedRod: AnalyzedRod;
   unit: DepthUnit;
   isWritable: boolean;
   keypadStore: KeypadStore;
 }
 
-export function RodRow({ rod, unit, isWritable, keypadStore }: RodRowProps): ReactNode {
+export function RodRow({ analyzedRod, unit, isWritable, keypadStore }: RodRowProps): ReactNode {
+  const { rod, point, hints } = analyzedRod;
   const isSelected = useKeypadState(keypadStore, (state) => state.selection?.rodId === rod.id);
   const { deleteRod } = useRodRemoval(keypadStore);
-  const depthText = formatLength(rod.depthIn, unit);
-  const pitchText = formatPitch(rod.pitchPct);
+  const detailsText = listRodDetails(rod, unit).join(" · ");
+  const hasDepthHint = hints.some(({ kind }) => kind === "likelyTypo" || kind === "minDepth");
+  const hasPitchHint = hints.some(({ kind }) => kind === "pitchChange");
   return (
     <SwipeToDelete isEnabled={isWritable} onDelete={() => deleteRod(rod)}>
       <Pressable
         role="button"
-        aria-label={`Rod ${rod.number}, depth ${depthText}, pitch ${pitchText}`}
+        aria-label={describeRodRow(analyzedRod, unit)}
         aria-selected={isSelected}
         disabled={!isWritable}
         onPress={() => keypadStore.selectRod("edit", rod)}
-        className={`flex-row items-center border-t border-border px-4 active:bg-accent ${isSelected ? "bg-accent" : "bg-card"}`}
+        className="flex-row items-center border-t border-border bg-card px-4 active:opacity-70"
         style={{ height: ROD_ROW_HEIGHT }}
       >
-        <View className="flex-1 flex-row items-center gap-2">
-          <DenseText variant="heading" className="text-lg">
-            {rod.number}
-          </DenseText>
-          {rod.notes !== "" && <Icon name="note-text-outline" color="muted-foreground" size={18} />}
-        </View>
-        <DenseText variant="heading" className="text-right text-lg">
-          {depthText}
+        <RodHighlight rodId={rod.id} />
+        <DenseText variant="heading" className="min-w-11 pr-1.5 text-lg">
+          {rod.number}
         </DenseText>
-        <DenseText variant="heading" className="w-20 text-right text-lg">
-          {pitchText}
+        <View className="flex-1 overflow-hidden">
+          <View className="flex-row items-center gap-1">
+            <DenseText color="muted-foreground" numberOfLines={1} className="shrink">
+              {formatStation(point.stationFt, unit)}
+            </DenseText>
+            {hints.length > 0 && <Icon name="alert" color="warning" size={18} />}
+            {rod.notes !== "" && (
+              <Icon name="note-text-outline" color="muted-foreground" size={18} />
+            )}
+          </View>
+          {detailsText !== "" && (
+            <DenseText color="muted-foreground" numberOfLines={1} className="-mt-1.5 text-sm">
+              {detailsText}
+            </DenseText>
+          )}
+        </View>
+        <DenseText
+          variant="heading"
+          color={hasDepthHint ? "warning" : "foreground"}
+          className="pl-1 text-right text-lg"
+        >
+          {formatLength(rod.depthIn, unit)}
+        </DenseText>
+        <DenseText
+          variant="heading"
+          color={hasPitchHint ? "warning" : "foreground"}
+          className="min-w-18 pl-2 text-right text-lg"
+        >
+          {formatPitch(rod.pitchPct)}
         </DenseText>
       </Pressable>
     </SwipeToDelete>

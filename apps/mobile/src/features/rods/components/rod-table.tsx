@@ -1,15 +1,16 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import type { DepthUnit, NumberedRod } from "@rodbook/domain";
+import type { AnalyzedRod, DepthUnit } from "@rodbook/domain";
 import { Card } from "@rodbook/ui";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 
 import type { KeypadStore } from "../keypad-store";
 import { useKeypadState } from "../use-keypad-store";
 import { DenseText } from "./dense-text";
+import { HighlightedRodContext } from "./rod-highlight";
 import { ROD_ROW_HEIGHT, RodRow, RodTableHeader } from "./rod-row";
 
 interface RodTableProps {
-  rods: readonly NumberedRod[];
+  rods: readonly AnalyzedRod[];
   unit: DepthUnit;
   isWritable: boolean;
   keypadStore: KeypadStore;
@@ -19,8 +20,8 @@ export function RodTable({ rods, unit, isWritable, keypadStore }: RodTableProps)
   const listRef = useRef<LegendListRef>(null);
   const [tableHeight, setTableHeight] = useState(0);
   const selectedRodId = useKeypadState(keypadStore, (state) => state.selection?.rodId);
-  const selectedIndex = rods.findIndex((rod) => rod.id === selectedRodId);
-  const lastRodId = rods.at(-1)?.id;
+  const selectedIndex = rods.findIndex(({ rod }) => rod.id === selectedRodId);
+  const lastRodId = rods.at(-1)?.rod.id;
 
   // Keeps the row that the keypad works on in view, also when the keypad changes the height.
   useEffect(() => {
@@ -32,24 +33,31 @@ export function RodTable({ rods, unit, isWritable, keypadStore }: RodTableProps)
   return (
     <Card className="flex-1" onLayout={(event) => setTableHeight(event.nativeEvent.layout.height)}>
       <RodTableHeader />
-      <LegendList
-        ref={listRef}
-        data={rods}
-        keyExtractor={(rod) => rod.id}
-        renderItem={({ item }) => (
-          <RodRow rod={item} unit={unit} isWritable={isWritable} keypadStore={keypadStore} />
-        )}
-        extraData={isWritable}
-        getFixedItemSize={() => ROD_ROW_HEIGHT}
-        recycleItems={false}
-        initialScrollAtEnd
-        style={{ flex: 1 }}
-        ListEmptyComponent={
-          <DenseText color="muted-foreground" className="border-t border-border p-4 text-center">
-            {isWritable ? "No rods yet. Type the first reading, then tap Add rod." : "No rods."}
-          </DenseText>
-        }
-      />
+      <HighlightedRodContext value={selectedRodId ?? lastRodId}>
+        <LegendList
+          ref={listRef}
+          data={rods}
+          keyExtractor={({ rod }) => rod.id}
+          renderItem={({ item }) => (
+            <RodRow
+              analyzedRod={item}
+              unit={unit}
+              isWritable={isWritable}
+              keypadStore={keypadStore}
+            />
+          )}
+          extraData={isWritable}
+          getFixedItemSize={() => ROD_ROW_HEIGHT}
+          recycleItems={false}
+          initialScrollAtEnd
+          style={{ flex: 1 }}
+          ListEmptyComponent={
+            <DenseText color="muted-foreground" className="border-t border-border p-4 text-center">
+              {isWritable ? "No rods yet. Type the first reading, then tap Add rod." : "No rods."}
+            </DenseText>
+          }
+        />
+      </HighlightedRodContext>
     </Card>
   );
 }

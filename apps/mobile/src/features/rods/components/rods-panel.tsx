@@ -1,31 +1,37 @@
+import type { Rod } from "@rodbook/domain";
 import { Button } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { BoreWithProject } from "../../bores/use-bore-logs";
+import type { AnalyzedBore } from "../../bores/use-bore-logs";
 import type { KeypadStore } from "../keypad-store";
 import { useIsShortScreen } from "../use-is-short-screen";
-import { useRods } from "../use-rods";
+import { useKeypadState } from "../use-keypad-store";
 import { Keypad } from "./keypad";
 import { RodTable } from "./rod-table";
 
-interface RodsPanelProps extends BoreWithProject {
+interface RodsPanelProps extends AnalyzedBore {
   keypadStore: KeypadStore;
   isKeypadOpen: boolean;
+  onRodAppended: (rod: Rod) => void;
 }
 
 /** The rod table with the keypad docked under it. */
 export function RodsPanel({
   boreLog,
   project,
+  analysis,
   keypadStore,
   isKeypadOpen,
+  onRodAppended,
 }: RodsPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const rods = useRods(boreLog.id);
-  const isCompact = useIsShortScreen() && isKeypadOpen;
+  const isShortScreen = useIsShortScreen();
+  // A selected rod's hints and actions make the keypad taller.
+  const isRodSelected = useKeypadState(keypadStore, (state) => state.selection !== null);
+  const isCompact = isKeypadOpen && (isShortScreen || isRodSelected);
   const isWritable = project.role !== "unassigned";
   return (
     <>
@@ -34,7 +40,7 @@ export function RodsPanel({
         style={{ paddingBottom: isKeypadOpen ? 8 : insets.bottom + 8 }}
       >
         <RodTable
-          rods={rods}
+          rods={analysis.rods}
           unit={project.depthUnit}
           isWritable={isWritable}
           keypadStore={keypadStore}
@@ -54,7 +60,12 @@ export function RodsPanel({
         )}
       </View>
       {isKeypadOpen && (
-        <Keypad boreLog={boreLog} project={project} rods={rods} keypadStore={keypadStore} />
+        <Keypad
+          boreLog={boreLog}
+          analysis={analysis}
+          keypadStore={keypadStore}
+          onRodAppended={onRodAppended}
+        />
       )}
     </>
   );

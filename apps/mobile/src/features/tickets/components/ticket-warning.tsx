@@ -1,6 +1,26 @@
-import type { ProjectWithRole } from "@rodbook/client/projects";
+import type { Project } from "@rodbook/domain";
+import { Message, NoticeLine, TONE_BACKGROUND_CLASSES, TONE_COLORS } from "@rodbook/ui";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
-export function TicketWarning(props: { project: ProjectWithRole }): ReactNode {
-  return null;
+import { useTicketStatus } from "../use-tickets";
+
+interface TicketWarningProps {
+  project: Project;
+  /** Shows one line from edge to edge, for a screen that does not scroll. */
+  isCompact?: boolean;
+}
+
+/** Says that no ticket is valid today or that the last one is about to expire; otherwise nothing. */
+export function TicketWarning({ project, isCompact = false }: TicketWarningProps): ReactNode {
+  const status = useTicketStatus(project.id);
+  if (!status || status.kind === "valid") return null;
+
+  const tone = status.kind === "noneValid" ? "error" : "warning";
+  if (!isCompact) return <Message tone={tone} icon="calendar-alert" text={status.message} />;
+  return (
+    <View className={`mb-1 px-4 py-0.5 ${TONE_BACKGROUND_CLASSES[tone]}`}>
+      <NoticeLine icon="calendar-alert" color={TONE_COLORS[tone]} text={status.summary} />
+    </View>
+  );
 }

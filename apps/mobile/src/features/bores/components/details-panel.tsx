@@ -1,0 +1,23 @@
+import { ScrollScreen } from "@rodbook/ui";
+import type { ReactNode } from "react";
+
+import { RecordPhotos } from "../../photos/record-photos";
+import { SignOffSection } from "../../sign-offs/components/sign-off-section";
+import type { BoreWithProject } from "../use-bore-logs";
+import { AutomaticGpsSwitch } from "./automatic-gps-switch";
+import { BoreSummary } from "./bore-summary";
+
+export function DetailsPanel({ boreLog, project }: BoreWithProject): ReactNode {
+  const isReadOnly = project.role === "unassigned";
+  return (
+    <ScrollScreen>
+      <BoreSummary boreLog={boreLog} project={project} />
+      {!isReadOnly && <AutomaticGpsSwitch boreLogId={boreLog.id} />}
+      <RecordPhotos
+        parent={{ projectId: project.id, parentType: "bore", parentId: boreLog.id }}
+        isReadOnly={isReadOnly}
+      />
+      <SignOffSection boreLog={boreLog} project={project} />
+    </ScrollScreen>
+  );
+}
