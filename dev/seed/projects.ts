@@ -16,12 +16,19 @@ export function seedProjects(store: AccountStore): SeedProjects {
       jobNumber: "27-0138",
       client: "Lakeside Water",
       depthUnit: "in",
+      permitNumber: "ROW-27-0031",
+      minDepthIn: 60,
+      maxPitchChangePct: 7,
+      minClearanceIn: 24,
     }),
     mapleStreet: projectRepository.createProject({
       name: "Maple Street Fiber",
       jobNumber: "27-0142",
       client: "Prairie Telecom",
       depthUnit: "ft_in",
+      minDepthIn: 36,
+      maxPitchChangePct: 8,
+      minClearanceIn: 24,
     }),
   };
 }

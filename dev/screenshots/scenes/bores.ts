@@ -51,5 +51,26 @@ export default [
     name: "bore-details-form",
     prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "Details", "Edit details"),
   },
+  {
+    name: "bore-rods-hint",
+    prepareScreen: async (phone) => {
+      await phone.pressDeviceControl("Airplane mode");
+      await phone.pressControls(
+        ...OPEN_BORE,
+        "4",
+        "5",
+        "Next",
+        "Next",
+        "1",
+        "5",
+        "Add rod",
+        /^Rod 13,/,
+      );
+    },
+  },
+  {
+    name: "bore-list-statuses",
+    prepareScreen: (phone) => phone.pressControls(/^Northgate/, /^Bores/),
+  },
   { name: "failed-changes", prepareScreen: logRejectedRod },
 ] satisfies Scene[];
