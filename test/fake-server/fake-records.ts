@@ -19,16 +19,18 @@ import {
   parseCursor,
   parsePushBody,
   RECORD_ENVELOPE_BYTES,
+  serializeRecord,
   type Assignment,
   type RecordWrite,
   type ReferenceTarget,
   type Role,
+  type SerializedRecord,
   type UserAccess,
 } from "@rodbook/server/protocol";
 
 import type { TestUser } from "../support/server/test-user";
 
-interface StoredRecord extends SyncRecord {
+interface StoredRecord extends SerializedRecord {
   sequence: number;
   authorId: string;
 }
@@ -83,7 +85,11 @@ export class FakeRecords {
   putRecord(authorId: string, { entity, payload }: SyncRecord): void {
     this.lastSequence += 1;
     this.recordsById.delete(payload.id);
-    this.recordsById.set(payload.id, { entity, payload, authorId, sequence: this.lastSequence });
+    this.recordsById.set(payload.id, {
+      ...serializeRecord({ entity, payload }),
+      authorId,
+      sequence: this.lastSequence,
+    });
   }
 
   setAssignment(assignment: Assignment, isAssigned: boolean): void {
@@ -104,12 +110,13 @@ export class FakeRecords {
     const state = {
       ...this.getUserAccess(user.id),
       ...indexItemStatuses(this.versions.filter(({ userId }) => userId === user.id)),
-      recordsById: new Map<string, SyncRecord>(this.recordsById),
-      reservationsById: this.reservationsById,
+      recordsById: new Map<string, SerializedRecord>(this.recordsById),
+      reservationsById: new Map(this.reservationsById),
       nowMs: Date.now(),
     };
-    const { results, writes } = decidePush(state, parsePushBody(body));
+    const { results, writes, reservations } = decidePush(state, parsePushBody(body));
     this.applyWrites(user, writes);
+    for (const target of reservations) this.reservationsById.set(target.id, target);
     return results;
   }
 
@@ -131,7 +138,7 @@ export class FakeRecords {
     let totalBytes = 0;
     for (const record of this.recordsById.values()) {
       if (record.sequence <= cursorSequence || !isVisible(access, record)) continue;
-      totalBytes += Buffer.byteLength(JSON.stringify(record.payload)) + RECORD_ENVELOPE_BYTES;
+      totalBytes += Buffer.byteLength(record.payloadJson) + RECORD_ENVELOPE_BYTES;
       const isFull =
         records.length === Math.min(limit, MAX_PULL_RECORD_COUNT) ||
         totalBytes > MAX_RECORD_LIST_BYTES;

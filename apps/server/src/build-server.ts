@@ -1,4 +1,3 @@
-import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import { fastify, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
@@ -6,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import { requireSession } from "./auth/require-session";
 import { registerAuthRoutes } from "./auth/routes";
 import { registerHealthRoutes } from "./health/routes";
+import { registerCompression } from "./http/compression";
 import type { ServerContext } from "./http/context";
 import { sendErrorReply, sendNotFoundReply } from "./http/error-replies";
 import { buildLoggerOptions, type LoggerSetting } from "./http/logging";
@@ -56,7 +56,7 @@ export async function buildServer({
 
   for (const registerPlugin of plugins) await registerPlugin(server);
   await server.register(helmet);
-  await server.register(compress, { encodings: ["gzip"], requestEncodings: ["gzip", "identity"] });
+  await registerCompression(server);
   await registerOpenApi(server);
 
   await server.register(registerHealthRoutes, context);

@@ -4,7 +4,10 @@ import type { SyncRecord } from "@rodbook/domain";
 
 /** Returns the media requests of one session. An iterable body is sent chunked. */
 export function createMediaClient(serverUrl: string, { sessionToken }: { sessionToken: string }) {
-  function sendRequest({ payload }: SyncRecord, { headers, ...options } = {}) {
+  function sendRequest(
+    { payload }: SyncRecord,
+    { headers, ...options }: { headers?: object; [option: string]: unknown } = {},
+  ) {
     return fetch(`${serverUrl}/media/${payload.remoteKey}`, {
       ...options,
       headers: { authorization: `Bearer ${sessionToken}`, ...headers },

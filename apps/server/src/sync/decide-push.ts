@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { PushResult, RecordPayload, SyncRecord } from "@rodbook/domain";
+import type { PushResult, RecordPayload } from "@rodbook/domain";
 
-import type { RecordWrite } from "../records/record-write";
+import type { RecordWrite, SerializedRecord } from "../records/record-write";
 import { isRecordVisible } from "../records/scope";
 import { evaluateCandidate } from "./evaluate-candidate";
 import type { ParsedItem } from "./parse-push";
+import { assertStoredSize } from "./push-limits";
 import type { PushState, ReferenceTarget } from "./push-state";
 import { listMissingTargets } from "./references";
 
@@ -17,7 +18,7 @@ export interface PushDecision {
 }
 
 /** Makes `record` the stored record for the later items of the batch. */
-function applyRecord(state: PushState, decision: PushDecision, record: SyncRecord): void {
+function applyRecord(state: PushState, decision: PushDecision, record: SerializedRecord): void {
   for (const target of listMissingTargets(state, record)) {
     state.reservationsById.set(target.id, target);
     decision.reservations.push(target);
@@ -51,9 +52,13 @@ function decideItem(
   return { status, error };
 }
 
+function findStoredRecord(state: PushState, item: ParsedItem): SerializedRecord | undefined {
+  return item.recordId ? state.recordsById.get(item.recordId) : undefined;
+}
+
 /** Returns the stored payload if the user may see it and it differs from the one that they sent. */
 function findDifferingPayload(state: PushState, item: ParsedItem): RecordPayload | undefined {
-  const stored = item.recordId ? state.recordsById.get(item.recordId) : undefined;
+  const stored = findStoredRecord(state, item);
   if (!stored || isDeepStrictEqual(stored.payload, item.sentPayload)) return undefined;
   return isRecordVisible(state, stored) ? stored.payload : undefined;
 }
@@ -61,7 +66,10 @@ function findDifferingPayload(state: PushState, item: ParsedItem): RecordPayload
 /** Decides `items` in order, as if each were pushed alone. It updates `state` and does no I/O. */
 export function decidePush(state: PushState, items: readonly ParsedItem[]): PushDecision {
   const decision: PushDecision = { results: [], writes: [], reservations: [] };
+  let storedBytes = 0;
   for (const item of items) {
+    storedBytes += Buffer.byteLength(findStoredRecord(state, item)?.payloadJson ?? "");
+    assertStoredSize(storedBytes);
     const { status, error } = decideItem(state, decision, item);
     decision.results.push({
       id: item.id,

@@ -1,5 +1,4 @@
-import type { SyncRecord } from "@rodbook/domain";
-
+import type { SerializedRecord } from "../records/record-write";
 import type { UserAccess } from "../records/scope";
 
 /** What a reference expects of the record that it names. */
@@ -14,7 +13,7 @@ export interface ReferenceTarget {
 export interface PushState extends UserAccess {
   nowMs: number;
   /** The records, of any company, that the items write or refer to. */
-  recordsById: Map<string, SyncRecord>;
+  recordsById: Map<string, SerializedRecord>;
   /** The targets that a stored child named before they existed. */
   reservationsById: Map<string, ReferenceTarget>;
   /** The first status of the user's completed items, by escaped item id. */

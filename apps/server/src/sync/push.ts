@@ -1,14 +1,16 @@
 import { idSchema, type PushResult } from "@rodbook/domain";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, sql, type Param } from "drizzle-orm";
 
 import type { SessionUser } from "../auth/sessions";
 import type { Database, Queryable } from "../database/connection";
 import { isUniqueViolation } from "../database/errors";
 import { records, recordVersions, reservedIds } from "../database/schema";
 import { loadUserAccess } from "../records/access";
+import type { SerializedRecord } from "../records/record-write";
 import { runWithCompanyLock, writeRecords } from "../records/write-records";
 import { decidePush } from "./decide-push";
 import type { ParsedItem } from "./parse-push";
+import { assertStoredSize, assertValueCount, MAX_STORED_BYTES } from "./push-limits";
 import { indexItemStatuses, type PushState } from "./push-state";
 import { listReferenceFields } from "./references";
 
@@ -26,6 +28,33 @@ function listRecordIds(items: readonly ParsedItem[]): unknown[] {
   return [...ids];
 }
 
+/** Throws a 413, before it parses them, if the records are too large for one push. */
+async function loadStoredRecords(
+  transaction: Queryable,
+  recordIds: Param,
+): Promise<SerializedRecord[]> {
+  const totalBytes = sql`sum(${records.payloadBytes}) over ()`.mapWith(Number);
+  const rows = await transaction
+    .select({
+      entity: records.entity,
+      totalBytes,
+      payloadJson: sql<string>`
+        case when ${totalBytes} <= ${MAX_STORED_BYTES} then ${records.payload}::text end`,
+    })
+    .from(records)
+    .where(sql`${records.id} = any(${recordIds})`);
+  assertStoredSize(rows[0]?.totalBytes ?? 0);
+  assertValueCount(
+    rows.map((row) => row.payloadJson).join(),
+    "the stored records that the items name",
+  );
+  return rows.map(({ entity, payloadJson }) => ({
+    entity,
+    payloadJson,
+    payload: JSON.parse(payloadJson),
+  }));
+}
+
 async function loadPushState(
   transaction: Queryable,
   userId: string,
@@ -34,10 +63,7 @@ async function loadPushState(
   const recordIds = sql.param(listRecordIds(items));
   const itemIds = sql.param(items.map((item) => item.escapedId));
 
-  const storedRecords = await transaction
-    .select({ entity: records.entity, payload: records.payload })
-    .from(records)
-    .where(sql`${records.id} = any(${recordIds})`);
+  const storedRecords = await loadStoredRecords(transaction, recordIds);
   const reservations = await transaction
     .select()
     .from(reservedIds)
