@@ -4,6 +4,7 @@ import { router, useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { ScreenHeader } from "../../components/screen-header";
+import { OpenLinkSheet } from "../shares/components/open-link-sheet";
 import { SyncMessages } from "../sync/components/sync-messages";
 import { useSyncStatus } from "../sync/use-sync-status";
 import { ProjectRow } from "./components/project-row";
@@ -13,7 +14,7 @@ function openNewProject(): void {
   router.navigate("/projects/new");
 }
 
-function NoProjects(): ReactNode {
+function NoProjects({ onOpenLink }: { onOpenLink: () => void }): ReactNode {
   const { isSyncing, lastSyncedAt } = useSyncStatus();
   const isFirstSync = isSyncing && lastSyncedAt === null;
   return (
@@ -27,6 +28,7 @@ function NoProjects(): ReactNode {
       }
     >
       <Button label="New project" icon="plus" onPress={openNewProject} />
+      <Button label="Open a share link" icon="link-variant" variant="card" onPress={onOpenLink} />
     </EmptyState>
   );
 }
@@ -34,6 +36,8 @@ function NoProjects(): ReactNode {
 export function ProjectsScreen(): ReactNode {
   const projects = useProjects({ isActivityShown: useIsFocused() });
   const [query, setQuery] = useState("");
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const openLinkSheet = (): void => setIsLinkSheetOpen(true);
   const hasProjects = projects.length > 0;
   const matchingProjects = projects.filter(({ name, jobNumber, client }) =>
     matchesSearchQuery([name, jobNumber, client].join(" "), query),
@@ -42,6 +46,9 @@ export function ProjectsScreen(): ReactNode {
   return (
     <>
       <ScreenHeader title="Projects">
+        {hasProjects && (
+          <IconButton icon="link-variant" label="Open a share link" onPress={openLinkSheet} />
+        )}
         {hasProjects && <IconButton icon="plus" label="New project" onPress={openNewProject} />}
       </ScreenHeader>
       <ListScreen
@@ -67,10 +74,11 @@ export function ProjectsScreen(): ReactNode {
               description="Try another name, job number or client."
             />
           ) : (
-            <NoProjects />
+            <NoProjects onOpenLink={openLinkSheet} />
           )
         }
       />
+      {isLinkSheetOpen && <OpenLinkSheet onClose={() => setIsLinkSheetOpen(false)} />}
     </>
   );
 }

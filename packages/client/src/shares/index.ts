@@ -1,0 +1,2 @@
+export * from "./received-shares";
+export * from "./share-links";
