@@ -1,6 +1,7 @@
 import { buildRemoteKey, type FileItem } from "@rodbook/domain";
 
 import type { MediaFile, StagedFile } from "../media/media-store";
+import type { UploadState } from "../media/media-table";
 import { Repository } from "../records/repository";
 import { ID_LIST, type SqlValue } from "../storage/sql-connection";
 import { toRecordName } from "./file-names";
@@ -144,17 +145,17 @@ export class FileRepository extends Repository {
     ];
   }
 
-  /** Unlike `MediaStore.addFiles`, this builds no URIs, which would dominate a large listing. */
+  /** Reads one aggregated row and builds no URIs: per-file costs dominate a large listing. */
   private selectFiles(condition: string, parameters: SqlValue[]): DocumentFile[] {
-    return this.store.database
-      .selectRows<{ payload: string } & Pick<DocumentFile, "projectId" | "state">>(
-        `SELECT payload, project_id AS projectId, coalesce(upload_state, 'absent') AS state
-         FROM records LEFT JOIN media ON record_id = id
-         WHERE entity = 'fileItem' AND deleted = 0 AND ${condition}`,
-        parameters,
-      )
-      .map(({ payload, projectId, state }) =>
-        Object.assign(JSON.parse(payload), { projectId, state }),
-      );
+    const [{ pairsJson }] = this.store.database.selectRows<{ pairsJson: string | null }>(
+      `SELECT group_concat('[' || payload || ',' || json_quote(upload_state) || ']') AS pairsJson
+       FROM records LEFT JOIN media ON record_id = id
+       WHERE entity = 'fileItem' AND deleted = 0 AND ${condition}`,
+      parameters,
+    );
+    const pairs: [FileItem, UploadState | null][] = JSON.parse(`[${pairsJson ?? ""}]`);
+    return pairs.map(([file, state]) =>
+      Object.assign(file, { projectId: file.projectId ?? null, state: state ?? "absent" } as const),
+    );
   }
 }

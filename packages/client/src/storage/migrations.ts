@@ -69,7 +69,7 @@ export const ACCOUNT_MIGRATIONS: readonly string[] = [
     upload_state TEXT NOT NULL,
     attempts INTEGER NOT NULL DEFAULT 0,
     rejection_code TEXT
-  );
+  ) WITHOUT ROWID;
   CREATE INDEX media_by_state ON media (upload_state);
 
   -- While a record is in the outbox, its bytes wait for it and the two count as one change.
