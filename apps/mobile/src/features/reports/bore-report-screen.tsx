@@ -23,6 +23,7 @@ export function BoreReportScreen({ boreLogId }: { boreLogId: string }): ReactNod
   return (
     <ExportPage
       exporter={exporter}
+      notice={<MissingPhotosMessage photos={photos} />}
       buttons={
         <PdfButtons
           exporter={exporter}
@@ -31,7 +32,6 @@ export function BoreReportScreen({ boreLogId }: { boreLogId: string }): ReactNod
       }
     >
       <ScreenHeader title="Sign and send" />
-      <MissingPhotosMessage photos={photos} />
       <SignedContentSummary content={content} project={bore.project} />
       <SignOffSection {...bore} />
     </ExportPage>

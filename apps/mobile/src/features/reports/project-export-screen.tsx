@@ -32,16 +32,14 @@ function ProjectExport({ snapshot }: { snapshot: ProjectSnapshot }): ReactNode {
     sections: CLOSE_OUT_SECTIONS,
   });
   const selection = getSelection(options, today);
+  const photos = selection && segment === "report" ? listCloseOutPhotos(snapshot, selection) : [];
 
   const buttons =
     segment === "report" ? (
-      <>
-        {selection && <MissingPhotosMessage photos={listCloseOutPhotos(snapshot, selection)} />}
-        <PdfButtons
-          exporter={exporter}
-          createExport={selection && ((context) => exportCloseOut(projectId, selection, context))}
-        />
-      </>
+      <PdfButtons
+        exporter={exporter}
+        createExport={selection && ((context) => exportCloseOut(projectId, selection, context))}
+      />
     ) : (
       <Button
         icon="export-variant"
@@ -55,7 +53,11 @@ function ProjectExport({ snapshot }: { snapshot: ProjectSnapshot }): ReactNode {
     );
 
   return (
-    <ExportPage exporter={exporter} buttons={buttons}>
+    <ExportPage
+      exporter={exporter}
+      notice={<MissingPhotosMessage photos={photos} />}
+      buttons={buttons}
+    >
       <ScreenHeader title="Export project" />
       <SegmentedControl
         label="Export as"

@@ -8,12 +8,14 @@ import { ExportStatus } from "./export-status";
 
 interface ExportPageProps {
   exporter: Exporter;
+  /** Shown above `buttons` while there is no progress or error to show. */
+  notice: ReactNode;
   buttons: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling page, with the export's status and `buttons` docked under it. */
-export function ExportPage({ exporter, buttons, children }: ExportPageProps): ReactNode {
+export function ExportPage({ exporter, notice, buttons, children }: ExportPageProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1">
@@ -25,6 +27,7 @@ export function ExportPage({ exporter, buttons, children }: ExportPageProps): Re
         style={{ paddingBottom: insets.bottom + 12 }}
       >
         <ExportStatus exporter={exporter} />
+        {!exporter.progress && !exporter.error && notice}
         {buttons}
       </View>
     </View>

@@ -2,9 +2,6 @@ import { SIGN_OFF_ROLE_LABELS } from "@rodbook/domain";
 import { SIGN_OFF_STATUS_LABELS, type SignOffState } from "@rodbook/reports";
 import { Button, Icon, ListRow } from "@rodbook/ui";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-
-import { SignatureImage } from "./signature-image";
 
 interface SignOffRowProps {
   state: SignOffState;
@@ -26,11 +23,7 @@ export function SignOffRow({
         title={title}
         description={`Signed by ${signOff.signerName}`}
         leading={<Icon name="check-circle" color="success" />}
-        accessory={
-          <View className="h-8 w-16">
-            <SignatureImage strokes={signOff.strokes} lineWidth={12} />
-          </View>
-        }
+
         onPress={onOpen}
       />
     );

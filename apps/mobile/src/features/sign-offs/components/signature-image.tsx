@@ -6,17 +6,12 @@ import Svg, { Path } from "react-native-svg";
 
 interface SignatureImageProps {
   strokes: Stroke[];
-  /** The coordinate space of `strokes` and `lineWidth`. */
+  /** The coordinate space of `strokes`. */
   size?: { width: number; height: number };
-  lineWidth?: number;
 }
 
 /** Draws `strokes` over the whole of its parent. */
-export function SignatureImage({
-  strokes,
-  size = SIGNATURE_SIZE,
-  lineWidth = 5,
-}: SignatureImageProps): ReactNode {
+export function SignatureImage({ strokes, size = SIGNATURE_SIZE }: SignatureImageProps): ReactNode {
   const color = useThemeColor("foreground");
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
@@ -25,7 +20,7 @@ export function SignatureImage({
           d={buildSignaturePath(strokes)}
           fill="none"
           stroke={color}
-          strokeWidth={lineWidth}
+          strokeWidth={5}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
