@@ -85,9 +85,15 @@ describe("after a kill", () => {
 });
 
 describe.each(["/sync/push", "/sync/pull"])("while %s is in flight", (path) => {
+  /** Queues a rod, and changes the server so that a pull follows the push. */
+  async function createBusyFixture() {
+    const fixture = await createSyncFixture();
+    await fixture.addTeammate();
+    return { ...fixture, rodId: fixture.appendRod(30) };
+  }
+
   test("an edit survives and is sent", async () => {
-    const { server, device, boreLogId, appendRod } = await createSyncFixture();
-    const rodId = appendRod(30);
+    const { server, device, boreLogId, rodId } = await createBusyFixture();
     runDuringRequest(device, path, () => device.rods.updateRod(rodId, { depthIn: 42 }));
 
     await device.syncNow();
@@ -97,8 +103,7 @@ describe.each(["/sync/push", "/sync/pull"])("while %s is in flight", (path) => {
   });
 
   test("a delete survives and is sent", async () => {
-    const { server, device, boreLogId, appendRod } = await createSyncFixture();
-    const rodId = appendRod(30);
+    const { server, device, boreLogId, rodId } = await createBusyFixture();
     runDuringRequest(device, path, () => device.rods.deleteRods([rodId]));
 
     await device.syncNow();

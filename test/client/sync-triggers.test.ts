@@ -21,14 +21,14 @@ test("a write is sent 2 s later", async () => {
 });
 
 test("a day's work goes in one request", async () => {
-  const { device, appendRod, countRequests } = await createSyncFixture();
-  const earlierPushCount = countRequests("/sync/push");
+  const { server, device, appendRod } = await createSyncFixture();
+  const earlierRequestCount = server.requests.length;
   for (let index = 0; index < 200; index++) appendRod(index);
 
   await device.syncNow();
 
   expect([
-    countRequests("/sync/push") - earlierPushCount,
+    server.requests.length - earlierRequestCount,
     device.getSyncStatus().pendingCount,
   ]).toEqual([1, 0]);
 });
@@ -108,7 +108,10 @@ test("an item shows as failed from its fifth attempt", async () => {
   expect(failedCounts).toEqual([0, 0, 0, 0, 1]);
 });
 
-test.each([["every request", failWithTimeout]])(
+test.each([
+  ["every request", failWithTimeout],
+  ["the pushes only", interceptPath("/sync/push", failWithTimeout)],
+])(
   "after eight timeouts of %s, the outbox drains within 60 s of the signal returning",
   async (_requests, interceptor) => {
     const { device, appendRod } = await createSyncFixture();

@@ -30,6 +30,18 @@ describeContract((server) => {
     });
   });
 
+  test("lists the records whose bytes are missing", async () => {
+    const { owner, photo, addRecord, putMedia } = await createFixture();
+    const missingId = (await addRecord("photo")).payload.id;
+    await putMedia(photo, "hello");
+
+    const reply = await owner.sendRequest("POST /sync/missing-media", {
+      body: { recordIds: [photo.payload.id, missingId] },
+    });
+
+    expect(reply.body).toEqual({ recordIds: [missingId] });
+  });
+
   test("serves the bytes to a member as an attachment", async () => {
     const { photo, putMedia, addMember } = await createFixture();
     await putMedia(photo, "<svg>", { "content-type": "image/svg+xml" });

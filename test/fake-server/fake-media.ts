@@ -31,6 +31,15 @@ export class FakeMedia {
       : this.storage.openDownload(target);
   }
 
+  isMissing(userId: string, recordId: string): Promise<boolean> {
+    const isUploadable =
+      this.records.findVisibleRecord(userId, recordId)?.payload.remoteKey &&
+      !this.sourceIdsByRecordId.has(recordId);
+    return this.storage
+      .hasFile({ storageId: recordId })
+      .then((hasFile) => isUploadable && !hasFile);
+  }
+
   deleteDirectory(): Promise<void> {
     return rm(this.directory, { recursive: true, force: true, maxRetries: 3 });
   }

@@ -1,7 +1,7 @@
 import {
   MAX_PULL_RECORD_COUNT,
   type PullResponse,
-  type PushResult,
+  type PushResponse,
   type RecordPayload,
   type RecordVersion,
   type SyncRecord,
@@ -106,7 +106,8 @@ export class FakeRecords {
     }
   }
 
-  pushItems(user: TestUser, body: unknown): PushResult[] {
+  pushItems(user: TestUser, body: unknown, since?: string): Omit<PushResponse, "serverTime"> {
+    const hasMore = this.pullPage(user.id, { since, limit: 1 }).records.length > 0;
     const state = {
       ...this.getUserAccess(user.id),
       ...indexItemStatuses(this.versions.filter(({ userId }) => userId === user.id)),
@@ -117,7 +118,8 @@ export class FakeRecords {
     const { results, writes, reservations } = decidePush(state, parsePushBody(body));
     this.applyWrites(user, writes);
     for (const target of reservations) this.reservationsById.set(target.id, target);
-    return results;
+    if (since === undefined) return { results };
+    return { results, position: { cursor: hasMore ? since : this.getHeadCursor(), hasMore } };
   }
 
   applyWrites(user: TestUser, writes: readonly Required<RecordWrite>[]): void {
@@ -134,7 +136,7 @@ export class FakeRecords {
   ): Omit<PullResponse, "serverTime"> {
     const access = this.getUserAccess(userId);
     const records: SyncRecord[] = [];
-    let cursorSequence = parseCursor(since, this.lastSequence);
+    let cursorSequence = parseCursor(since).sequence;
     let totalBytes = 0;
     for (const record of this.recordsById.values()) {
       if (record.sequence <= cursorSequence || !isVisible(access, record)) continue;
@@ -142,11 +144,16 @@ export class FakeRecords {
       const isFull =
         records.length === Math.min(limit, MAX_PULL_RECORD_COUNT) ||
         totalBytes > MAX_RECORD_LIST_BYTES;
-      if (isFull) return { records, cursor: formatCursor(cursorSequence), hasMore: true };
+      if (isFull)
+        return {
+          records,
+          cursor: formatCursor({ sequence: cursorSequence, commitId: "" }),
+          hasMore: true,
+        };
       records.push({ entity: record.entity, payload: record.payload });
       cursorSequence = record.sequence;
     }
-    return { records, cursor: formatCursor(this.lastSequence), hasMore: false };
+    return { records, cursor: this.getHeadCursor(), hasMore: false };
   }
 
   listVersions(userId: string, recordId: string): RecordVersion[] {
@@ -165,6 +172,11 @@ export class FakeRecords {
         status,
       }))
       .reverse();
+  }
+
+  /** The fake is never restored from a backup, so its cursors name no commit. */
+  private getHeadCursor(): string {
+    return formatCursor({ sequence: this.lastSequence, commitId: "" });
   }
 
   private getUserAccess(userId: string): UserAccess {

@@ -8,6 +8,7 @@ import {
   loginRequestSchema,
   logoutRequestSchema,
   MAX_PUSH_BYTES,
+  mediaIdListSchema,
   pullQuerySchema,
   refreshRequestSchema,
 } from "@rodbook/domain";
@@ -96,9 +97,15 @@ export async function routeRequest(
       return undefined;
     case "POST /sync/push":
       return {
-        results: records.pushItems(accounts.authenticateUser(sessionToken), body),
+        ...records.pushItems(accounts.authenticateUser(sessionToken), body, query.since),
         serverTime,
       };
+    case "POST /sync/missing-media": {
+      const user = accounts.authenticateUser(sessionToken);
+      const { recordIds } = parseInput(mediaIdListSchema, body);
+      const missingFlags = await Promise.all(recordIds.map((id) => media.isMissing(user.id, id)));
+      return { recordIds: recordIds.filter((_id, index) => missingFlags[index]) };
+    }
     case "GET /sync/pull": {
       const user = accounts.authenticateUser(sessionToken);
       return { ...records.pullPage(user.id, parseInput(pullQuerySchema, query)), serverTime };

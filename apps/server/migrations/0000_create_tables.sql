@@ -1,7 +1,12 @@
+CREATE TABLE "commits" (
+	"id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
-	"last_sequence" bigint DEFAULT 0 NOT NULL
+	"last_sequence" bigint DEFAULT 0 NOT NULL,
+	"last_commit_id" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "login_attempts" (

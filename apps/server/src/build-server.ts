@@ -11,6 +11,7 @@ import { sendErrorReply, sendNotFoundReply } from "./http/error-replies";
 import { buildLoggerOptions, type LoggerSetting } from "./http/logging";
 import { registerOpenApi } from "./http/openapi";
 import { registerLinkRoutes } from "./links/routes";
+import { registerMissingMediaRoutes } from "./media/missing-media-routes";
 import { registerMediaRoutes } from "./media/routes";
 import { registerRecordRoutes } from "./records/routes";
 import { registerShareRoutes } from "./shares/routes";
@@ -66,6 +67,7 @@ export async function buildServer({
     requireSession(authenticatedScope, context.database);
     await authenticatedScope.register(registerSyncRoutes, context);
     await authenticatedScope.register(registerRecordRoutes, context);
+    await authenticatedScope.register(registerMissingMediaRoutes, context);
     await authenticatedScope.register(registerMediaRoutes, context);
     await authenticatedScope.register(registerShareRoutes, context);
   });

@@ -7,6 +7,7 @@ import { KeyValueTable } from "./storage/key-value-table";
 import { LocalDatabase } from "./storage/local-database";
 import { ACCOUNT_MIGRATIONS } from "./storage/migrations";
 import { Outbox } from "./sync/outbox";
+import { OwnEdits } from "./sync/own-edits";
 import { ServerClock } from "./sync/server-clock";
 
 const RANDOM_TAG_LENGTH = 8;
@@ -20,6 +21,7 @@ export interface AccountStore {
   records: RecordStore;
   recordTable: RecordTable;
   outbox: Outbox;
+  ownEdits: OwnEdits;
   media: MediaStore;
   mediaTable: MediaTable;
   drafts: KeyValueTable;
@@ -55,6 +57,7 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
     records: new RecordStore(database, recordTable, outbox, clock, userId),
     recordTable,
     outbox,
+    ownEdits: new OwnEdits(database),
     media: new MediaStore(database, mediaTable, services.fileStore, generateId, userId),
     mediaTable,
     drafts: new KeyValueTable(database, "drafts"),

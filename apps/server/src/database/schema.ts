@@ -18,7 +18,12 @@ export const companies = pgTable("companies", {
   name: text().notNull(),
   /** The counter from which the company's records and versions take their `sequence`. */
   lastSequence: bigint({ mode: "number" }).notNull().default(0),
+  /** The company's latest row in `commits`, or "" before its first write. */
+  lastCommitId: text().notNull().default(""),
 });
+
+/** A random id for each write. A cursor that names an absent one predates a restore from backup. */
+export const commits = pgTable("commits", { id: text().primaryKey() });
 
 export const users = pgTable("users", {
   id: uuid().primaryKey().defaultRandom(),

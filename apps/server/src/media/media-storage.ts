@@ -56,6 +56,10 @@ export class MediaStorage {
     throw new ApiError(404, "media_pending", `The bytes of ${target.key} are not uploaded yet`);
   }
 
+  async hasFile(target: Pick<MediaTarget, "storageId">): Promise<boolean> {
+    return (await stat(this.getFilePath(target)).catch(ignoreErrorCode("ENOENT"))) !== undefined;
+  }
+
   /** Deletes the partial files that a killed process left. */
   async deleteStalePartialFiles(): Promise<void> {
     await mkdir(this.partialDirectory, { recursive: true });
@@ -68,12 +72,8 @@ export class MediaStorage {
     }
   }
 
-  private getFilePath({ storageId }: MediaTarget): string {
+  private getFilePath({ storageId }: Pick<MediaTarget, "storageId">): string {
     return path.join(this.mediaDirectory, storageId.slice(0, 2), storageId);
-  }
-
-  private async hasFile(target: MediaTarget): Promise<boolean> {
-    return (await stat(this.getFilePath(target)).catch(ignoreErrorCode("ENOENT"))) !== undefined;
   }
 
   private async writeNewFile(filePath: string, chunks: AsyncIterable<Uint8Array>): Promise<void> {

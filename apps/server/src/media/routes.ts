@@ -5,6 +5,7 @@ import type { SessionUser } from "../auth/sessions";
 import type { RoutePlugin } from "../http/context";
 import { ERROR_RESPONSES } from "../http/error-replies";
 import { findVisibleRecord } from "../records/access";
+import { recordCommit } from "../records/commits";
 import { findSourceRecordId } from "./media-references";
 import { parseMediaKey, resolveMediaTarget, type MediaTarget } from "./media-rules";
 import { MediaStorage } from "./media-storage";
@@ -44,8 +45,12 @@ export const registerMediaRoutes: RoutePlugin = async (server, { database, media
         response: { 200: mediaUploadResponseSchema, ...ERROR_RESPONSES },
       },
     },
-    async ({ user, params, raw }) =>
-      storage.receiveUpload(await loadTarget(user, params["*"]), raw),
+    async ({ user, params, raw }) => {
+      const upload = await storage.receiveUpload(await loadTarget(user, params["*"]), raw);
+      // A restore to a backup from before this upload then resets the cursors issued after it.
+      await recordCommit(database, user.companyId);
+      return upload;
+    },
   );
 
   server.get(

@@ -3,6 +3,7 @@ import { eq, sql } from "drizzle-orm";
 
 import { runTransaction, type Database, type Queryable } from "../database/connection";
 import { companies } from "../database/schema";
+import { recordCommit } from "./commits";
 import type { RecordWrite } from "./record-write";
 import { getRecordScope } from "./scope";
 
@@ -109,6 +110,7 @@ export async function writeRecords(
     select id, company_id, sequence, entity, project_id, owner_id,
       is_private, payload, user_id, item_id, status
     from writes where status is not null`);
+  await recordCommit(transaction, companyId);
 }
 
 /** Moves a project's shared records past every cursor, the `project` record first. */

@@ -1,4 +1,9 @@
-import { findRecordIssue, MAX_CLOCK_LEAD_MS, type SyncRecord } from "@rodbook/domain";
+import {
+  findRecordIssue,
+  listOverwrittenVersions,
+  MAX_CLOCK_LEAD_MS,
+  type SyncRecord,
+} from "@rodbook/domain";
 
 import { serializeRecord, type SerializedRecord } from "../records/record-write";
 import { getRecordScope, getRole, type Role } from "../records/scope";
@@ -13,6 +18,8 @@ import { findReferenceError } from "./references";
 export type Evaluation =
   | { status: "applied" | "superseded"; version: SerializedRecord; error?: undefined }
   | { status: "rejected"; version?: SerializedRecord; error: ItemError };
+
+const MAX_OVERWRITTEN_VERSION_COUNT = 20;
 
 // One message for unknown and inaccessible projects, so that it does not reveal which ids exist.
 const NO_ACCESS_ERROR = createForbiddenError(
@@ -57,10 +64,29 @@ function limitClockLead(
   return serializeRecord({ entity: record.entity, payload: { ...record.payload, updatedAt } });
 }
 
+/** Names the stored version in the new one if the writer had not seen it, so that its author can be told. */
+function trackOverwrittenVersions(
+  record: SerializedRecord,
+  stored: SyncRecord,
+  baseUpdatedAt: string | undefined,
+): SerializedRecord {
+  const { updatedAt } = stored.payload;
+  const isUnseen = baseUpdatedAt !== undefined && baseUpdatedAt !== updatedAt;
+  const overwrittenVersions = [
+    ...listOverwrittenVersions(stored.payload),
+    ...(isUnseen ? [updatedAt] : []),
+  ].slice(-MAX_OVERWRITTEN_VERSION_COUNT);
+  if (overwrittenVersions.length === 0) return record;
+  return serializeRecord({
+    entity: record.entity,
+    payload: { ...record.payload, overwrittenVersions },
+  });
+}
+
 /** Applies the access, validity and conflict rules to one record. It does not change `state`. */
 export function evaluateCandidate(
   state: PushState,
-  { entity, record, issue }: Candidate,
+  { entity, record, baseUpdatedAt, issue }: Candidate,
 ): Evaluation {
   const stored = state.recordsById.get(record.payload.id);
   // Access comes first: the later errors depend on stored values.
@@ -90,5 +116,8 @@ export function evaluateCandidate(
       toItemError(findRecordIssue(entity, merged.payload, stored?.payload));
     if (mergeError) return rejectItem(mergeError);
   }
-  return { status: "applied", version: merged };
+  return {
+    status: "applied",
+    version: stored ? trackOverwrittenVersions(merged, stored, baseUpdatedAt) : merged,
+  };
 }

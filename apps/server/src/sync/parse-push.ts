@@ -23,6 +23,7 @@ import { findSizeError } from "./record-rules";
 export interface Candidate {
   entity: Entity;
   record: SerializedRecord;
+  baseUpdatedAt: string | undefined;
   /** The first schema violation, found without the stored record. */
   issue: RecordIssue | null;
 }
@@ -69,7 +70,7 @@ function parseContent(item: unknown): ParsedItem["content"] {
   const envelopeError = findEnvelopeError(item);
   if (envelopeError) return { error: envelopeError };
 
-  const { entity, payload } = item as PushItem;
+  const { entity, payload, baseUpdatedAt } = item as PushItem;
   if (!isEntity(entity)) return { error: createFieldError("entity", "Expected a known entity") };
   if (entity === "projectMember") {
     return { error: createForbiddenError("Only the server writes projectMember records") };
@@ -85,7 +86,7 @@ function parseContent(item: unknown): ParsedItem["content"] {
   if (mayNeedCleaning(record.payloadJson)) {
     record = serializeRecord({ entity, payload: cleanJsonValue(record.payload) as RecordPayload });
   }
-  return { entity, record, issue: findRecordIssue(entity, record.payload) };
+  return { entity, record, baseUpdatedAt, issue: findRecordIssue(entity, record.payload) };
 }
 
 function parseItem(item: unknown): ParsedItem {

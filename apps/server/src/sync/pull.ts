@@ -1,12 +1,13 @@
 import { MAX_PULL_RECORD_COUNT } from "@rodbook/domain";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { SessionUser } from "../auth/sessions";
 import type { Database } from "../database/connection";
-import { companies, records } from "../database/schema";
+import { records } from "../database/schema";
 import { buildVisibilityFilter } from "../records/access";
-import { formatCursor, parseCursor } from "./cursor";
+import { formatCursor } from "./cursor";
 import { MAX_RECORD_LIST_BYTES, RECORD_ENVELOPE_BYTES } from "./page-size";
+import { resolveCursor } from "./position";
 
 type PageRow = { sequence: string; entity: string; payload: string; fits: boolean };
 
@@ -40,12 +41,8 @@ export async function pullPageJson(
   user: SessionUser,
   { since, limit }: { since?: string; limit: number },
 ): Promise<string> {
-  // Every row up to the committed counter is committed, so it is a safe cursor for the last page.
-  const [{ lastSequence }] = await database
-    .select({ lastSequence: companies.lastSequence })
-    .from(companies)
-    .where(eq(companies.id, user.companyId));
-  const afterSequence = parseCursor(since, lastSequence);
+  const { afterSequence, isReset, head } = await resolveCursor(database, user.companyId, since);
+  const lastSequence = head.sequence;
   const rows =
     afterSequence < lastSequence
       ? await selectPageRows(database, user, { afterSequence, lastSequence, limit })
@@ -53,12 +50,13 @@ export async function pullPageJson(
 
   const pageRows = rows.filter((row) => row.fits);
   const hasMore = pageRows.length < rows.length;
-  const cursor = formatCursor(
-    hasMore ? Number(pageRows[pageRows.length - 1].sequence) : lastSequence,
-  );
+  const cursor = formatCursor({
+    ...head,
+    sequence: hasMore ? Number(pageRows[pageRows.length - 1].sequence) : lastSequence,
+  });
   const recordsJson = pageRows
     .map(({ entity, payload }) => `{"entity":${JSON.stringify(entity)},"payload":${payload}}`)
     .join(",");
   const serverTime = new Date().toISOString();
-  return `{"records":[${recordsJson}],"cursor":"${cursor}","hasMore":${hasMore},"serverTime":"${serverTime}"}`;
+  return `{"records":[${recordsJson}],"cursor":"${cursor}","hasMore":${hasMore},"isReset":${isReset},"serverTime":"${serverTime}"}`;
 }

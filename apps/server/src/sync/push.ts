@@ -1,5 +1,5 @@
-import { idSchema, type PushResult } from "@rodbook/domain";
 import { and, eq, sql, type Param } from "drizzle-orm";
+import { idSchema, type PushResponse, type PushResult } from "@rodbook/domain";
 
 import type { SessionUser } from "../auth/sessions";
 import type { Database, Queryable } from "../database/connection";
@@ -8,9 +8,11 @@ import { records, recordVersions, reservedIds } from "../database/schema";
 import { loadUserAccess } from "../records/access";
 import type { SerializedRecord } from "../records/record-write";
 import { runWithCompanyLock, writeRecords } from "../records/write-records";
+import { formatCursor, type Cursor } from "./cursor";
 import { decidePush } from "./decide-push";
 import type { ParsedItem } from "./parse-push";
 import { assertStoredSize, assertValueCount, MAX_STORED_BYTES } from "./push-limits";
+import { hasUnpulledRecords, readHeadCursor, resolveCursor, type ResolvedCursor } from "./position";
 import { indexItemStatuses, type PushState } from "./push-state";
 import { listReferenceFields } from "./references";
 
@@ -82,31 +84,50 @@ async function loadPushState(
   };
 }
 
+interface CommittedPush {
+  results: PushResult[];
+  /** `since`, as it resolved just before the batch. */
+  priorCursor: ResolvedCursor;
+  head: Cursor;
+}
+
 function commitPush(
   database: Database,
   user: SessionUser,
   items: readonly ParsedItem[],
-): Promise<PushResult[]> {
+  since: string | undefined,
+): Promise<CommittedPush> {
   return runWithCompanyLock(database, user.companyId, async (lock) => {
+    const priorCursor = await resolveCursor(lock.transaction, user.companyId, since);
     const state = await loadPushState(lock.transaction, user.id, items);
     const { results, writes, reservations } = decidePush(state, items);
     await writeRecords(lock, writes);
     if (reservations.length > 0) await lock.transaction.insert(reservedIds).values(reservations);
-    return results;
+    return { results, priorCursor, head: await readHeadCursor(lock.transaction, user.companyId) };
   });
 }
 
-/** Applies `items` in one transaction and returns one result for each, in order. */
+/**
+ * Applies `items` in one transaction and returns one result for each, in order. If nothing else
+ * changed for the user after `since`, the position moves past the batch, which saves the pull.
+ */
 export async function pushItems(
   database: Database,
   user: SessionUser,
   items: readonly ParsedItem[],
-): Promise<PushResult[]> {
-  try {
-    return await commitPush(database, user, items);
-  } catch (error) {
-    if (!isUniqueViolation(error)) throw error;
-    // Another company, under its own lock, committed one of the ids first. The retry reads it.
-    return commitPush(database, user, items);
-  }
+  since: string | undefined,
+): Promise<Omit<PushResponse, "serverTime">> {
+  const { results, priorCursor, head } = await commitPush(database, user, items, since).catch(
+    (error: unknown) => {
+      if (!isUniqueViolation(error)) throw error;
+      // Another company, under its own lock, committed one of the ids first. The retry reads it.
+      return commitPush(database, user, items, since);
+    },
+  );
+  if (since === undefined) return { results };
+
+  const { afterSequence, isReset } = priorCursor;
+  const hasMore = isReset || (await hasUnpulledRecords(database, user, priorCursor));
+  const cursor = formatCursor(hasMore ? { ...head, sequence: afterSequence } : head);
+  return { results, position: { cursor, hasMore, isReset } };
 }

@@ -2,11 +2,13 @@ import {
   MAX_PUSH_BYTES,
   pullQuerySchema,
   pullResponseSchema,
+  pushQuerySchema,
   pushRequestSchema,
   pushResponseSchema,
 } from "@rodbook/domain";
 import type { FastifyReply } from "fastify";
 
+import { parseInput } from "../api-error";
 import type { RoutePlugin } from "../http/context";
 import { ERROR_RESPONSES } from "../http/error-replies";
 import { parsePushBody } from "./parse-push";
@@ -23,14 +25,20 @@ export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
       bodyLimit: MAX_PUSH_BYTES,
       schema: {
         summary: "Write a batch of records; each item gets its own result",
+        querystring: pushQuerySchema,
         body: pushRequestSchema,
         response: { 200: pushResponseSchema, ...ERROR_RESPONSES },
       },
       // `parsePushBody` validates item by item, so that one bad item cannot fail the batch.
       validatorCompiler: () => () => true,
     },
-    async ({ user, body }) => ({
-      results: await pushItems(database, user, parsePushBody(body)),
+    async ({ user, query, body }) => ({
+      ...(await pushItems(
+        database,
+        user,
+        parsePushBody(body),
+        parseInput(pushQuerySchema, query).since,
+      )),
       serverTime: new Date().toISOString(),
     }),
   );

@@ -79,7 +79,7 @@ export class MediaTable {
 
   addDownloadedFile(recordId: string): void {
     this.database.runStatement(
-      "INSERT OR REPLACE INTO media (record_id, upload_state) VALUES (?, 'uploaded')",
+      "INSERT OR REPLACE INTO media (record_id, upload_state, is_confirmed) VALUES (?, 'uploaded', 1)",
       [recordId],
     );
     this.database.notifyChange("media");

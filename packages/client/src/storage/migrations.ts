@@ -59,18 +59,33 @@ export const ACCOUNT_MIGRATIONS: readonly string[] = [
     rejection_code TEXT,
     rejected_field TEXT,
     payload TEXT NOT NULL,
-    server_payload TEXT
+    server_payload TEXT,
+    base_updated_at TEXT
   );
   CREATE INDEX outbox_failed ON outbox (state) WHERE state = 'failed';
   CREATE INDEX outbox_by_project ON outbox (project_id);
+
+  CREATE TABLE own_edits (
+    record_id TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    entity TEXT NOT NULL,
+    is_overwritten INTEGER NOT NULL,
+    payload TEXT NOT NULL,
+    PRIMARY KEY (record_id, updated_at)
+  );
+  CREATE INDEX own_edits_overwritten ON own_edits (updated_at) WHERE is_overwritten;
+
+  CREATE TABLE unconfirmed_records (id TEXT PRIMARY KEY, project_id TEXT);
+  CREATE INDEX unconfirmed_records_by_project ON unconfirmed_records (project_id);
 
   CREATE TABLE media (
     record_id TEXT PRIMARY KEY NOT NULL,
     upload_state TEXT NOT NULL,
     attempts INTEGER NOT NULL DEFAULT 0,
-    rejection_code TEXT
+    rejection_code TEXT,
+    is_confirmed INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;
-  CREATE INDEX media_by_state ON media (upload_state);
+  CREATE INDEX media_by_state ON media (upload_state, is_confirmed);
 
   -- While a record is in the outbox, its bytes wait for it and the two count as one change.
   -- CROSS JOIN makes SQLite start from the few unsent rows, whatever the query's filter.

@@ -4,13 +4,17 @@ import type { AccountStore } from "../account-store";
 
 /** Stores the server's version of each record, unless an unsent local write is waiting for it. */
 export function applyServerRecords(store: AccountStore, records: readonly SyncRecord[]): void {
-  const { database, outbox, recordTable } = store;
+  const { database, outbox, ownEdits, recordTable } = store;
   database.runInTransaction(() => {
     const pendingRecordIds = outbox.findPendingRecordIds(records.map(({ payload }) => payload.id));
     for (const record of records) {
       const { entity, payload } = record;
-      if (pendingRecordIds.has(payload.id)) outbox.setServerPayload(payload);
-      else recordTable.putRecord(record);
+      if (pendingRecordIds.has(payload.id)) {
+        outbox.setServerPayload(payload);
+      } else {
+        recordTable.putRecord(record);
+        ownEdits.detectOverwrite(payload);
+      }
 
       if (entity === "projectMember" && !payload.deleted) {
         outbox.requeueForbiddenItems(String(payload.projectId));

@@ -1,12 +1,24 @@
-const CHUNK_SIZE = 500;
+import type { LocalDatabase } from "../storage/local-database";
 
-/** Calls `processChunk` on consecutive slices of `items`, and lets the UI run between them. */
+const CHUNK_SIZE = 100;
+/** A limit on time, not on rows, keeps the UI responsive on a slow phone too. */
+const TRANSACTION_BUDGET_MS = 12;
+
+/** Calls `processChunk` on consecutive slices of `items`, in short transactions that let the UI run. */
 export async function processInChunks<Item>(
+  database: LocalDatabase,
   items: readonly Item[],
   processChunk: (chunk: Item[]) => void,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_SIZE) {
-    if (items.length > CHUNK_SIZE) await new Promise((resolve) => setTimeout(resolve, 0));
-    processChunk(items.slice(startIndex, startIndex + CHUNK_SIZE));
+  let startIndex = 0;
+  while (startIndex < items.length) {
+    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    const deadlineMs = performance.now() + TRANSACTION_BUDGET_MS;
+    database.runInTransaction(() => {
+      do {
+        processChunk(items.slice(startIndex, startIndex + CHUNK_SIZE));
+        startIndex += CHUNK_SIZE;
+      } while (startIndex < items.length && performance.now() < deadlineMs);
+    });
   }
 }

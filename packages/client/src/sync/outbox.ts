@@ -16,6 +16,8 @@ export interface OutboxItem {
   recordId: string;
   op: "upsert" | "delete";
   payloadJson: string;
+  /** The `updatedAt` of the version that the user edited, or null for a new record. */
+  baseUpdatedAt: string | null;
 }
 
 export interface OutboxCounts {
@@ -45,10 +47,11 @@ export class Outbox {
   enqueueRecord(record: SyncRecord, previousPayload: RecordPayload | null): void {
     this.itemCount += 1;
     this.runUpdate(
-      `INSERT INTO outbox (id, entity, record_id, project_id, op, payload, server_payload)
-       VALUES (?, ?, ?, ?, ?, ?, ?)
+      `INSERT INTO outbox (id, entity, record_id, project_id, op, payload, server_payload, base_updated_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT (record_id) DO UPDATE SET
          id = excluded.id, project_id = excluded.project_id, op = excluded.op,
+         base_updated_at = coalesce(base_updated_at, excluded.base_updated_at),
          payload = excluded.payload, state = 'queued', attempts = 0,
          last_error = NULL, rejection_code = NULL, rejected_field = NULL`,
       [
@@ -59,6 +62,7 @@ export class Outbox {
         record.payload.deleted ? "delete" : "upsert",
         JSON.stringify(record.payload),
         previousPayload && JSON.stringify(previousPayload),
+        previousPayload?.updatedAt ?? null,
       ],
     );
     this.enqueues.emit();
@@ -67,8 +71,9 @@ export class Outbox {
   /** Returns up to `limit` items in queue order. Rejected items wait for the user and are skipped. */
   listSendableItems(limit: number): OutboxItem[] {
     return this.database.selectRows(
-      `SELECT id, entity, record_id AS recordId, op, payload AS payloadJson FROM outbox
-       WHERE rejection_code IS NULL ORDER BY position LIMIT ?`,
+      `SELECT id, entity, record_id AS recordId, op, payload AS payloadJson,
+         base_updated_at AS baseUpdatedAt
+       FROM outbox WHERE rejection_code IS NULL ORDER BY position LIMIT ?`,
       [limit],
     );
   }

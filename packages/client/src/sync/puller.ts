@@ -1,4 +1,9 @@
-import { MAX_PULL_RECORD_COUNT, pullResponseSchema, type PullResponse } from "@rodbook/domain";
+import {
+  MAX_PULL_RECORD_COUNT,
+  pullResponseSchema,
+  type PullResponse,
+  type SyncRecord,
+} from "@rodbook/domain";
 
 import type { AccountStore } from "../account-store";
 import { ApiError } from "../api/api-error";
@@ -6,8 +11,8 @@ import type { AuthorizedApi } from "../api/authorized-api";
 import { AdaptiveLimit, MIN_LIMIT_AFTER_TIMEOUT } from "./adaptive-limit";
 import { applyServerRecords } from "./apply-server-records";
 import { processInChunks } from "./chunks";
-
-const CURSOR_KEY = "cursor";
+import { requeueDifferingRecords } from "./restore-recovery";
+import { advancePosition, getCursor } from "./sync-position";
 
 /** Fetches the server's changes and stores them. */
 export class Puller {
@@ -18,26 +23,33 @@ export class Puller {
     private readonly api: AuthorizedApi,
   ) {}
 
-  /** Pulls every page. A page's cursor is saved after its records, so a kill repeats the page. */
+  /** Pulls every page, and downloads the next one while it stores the current one. */
   async pullRecords(): Promise<void> {
-    const { clock, syncState } = this.store;
-    let page: PullResponse;
-    do {
-      const cursor = syncState.getValue<string>(CURSOR_KEY);
-      page = await this.fetchPage(cursor);
-      clock.recordServerTime(page.serverTime);
-      await processInChunks(page.records, (records) => applyServerRecords(this.store, records));
-      if (page.cursor !== cursor) syncState.setValue(CURSOR_KEY, page.cursor);
-    } while (page.hasMore);
+    let nextPage: Promise<PullResponse> | null = this.fetchPage(getCursor(this.store));
+    while (nextPage) {
+      const page: PullResponse = await nextPage;
+      nextPage = page.hasMore ? this.fetchPage(page.cursor) : null;
+      // The next iteration reports a rejection; until then it must not count as unhandled.
+      nextPage?.catch(() => undefined);
+      await advancePosition(this.store, page, () => this.storeRecords(page.records));
+    }
   }
 
-  private async fetchPage(cursor: string | null): Promise<PullResponse> {
-    const query = { since: cursor ?? undefined, limit: this.pageLimit.value };
+  private storeRecords(records: readonly SyncRecord[]): Promise<void> {
+    return processInChunks(this.store.database, records, (chunk) => {
+      requeueDifferingRecords(this.store, chunk);
+      applyServerRecords(this.store, chunk);
+    });
+  }
+
+  private async fetchPage(cursor: string): Promise<PullResponse> {
+    const query = { since: cursor || undefined, limit: this.pageLimit.value };
     try {
       const page = await this.api.sendRequest(
         { method: "GET", path: "/sync/pull", query },
         pullResponseSchema,
       );
+      this.store.clock.recordServerTime(page.serverTime);
       this.pageLimit.double();
       return page;
     } catch (error) {

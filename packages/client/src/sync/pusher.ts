@@ -2,25 +2,23 @@ import {
   MAX_PUSH_BYTES,
   MAX_PUSH_ITEM_COUNT,
   pushResponseSchema,
-  type PushResult,
+  type SyncPosition,
 } from "@rodbook/domain";
 
 import type { AccountStore } from "../account-store";
 import { ApiError } from "../api/api-error";
 import type { AuthorizedApi } from "../api/authorized-api";
 import { AdaptiveLimit, MIN_LIMIT_AFTER_TIMEOUT } from "./adaptive-limit";
-import { applyServerRecords } from "./apply-server-records";
+import { applyPushResults, type ItemResult } from "./apply-push-results";
 import { processInChunks } from "./chunks";
 import type { OutboxItem } from "./outbox";
+import { advancePosition, getCursor } from "./sync-position";
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8. */
 const MAX_BATCH_CHARACTERS = MAX_PUSH_BYTES / 3;
 const ITEM_ENVELOPE_CHARACTERS = 200;
 
-interface ItemResult {
-  item: OutboxItem;
-  result: PushResult;
-}
+const replySchema = pushResponseSchema.required({ position: true });
 
 /** Returns the longest non-empty prefix of `items` that fits in one request. */
 function limitBatchSize(items: OutboxItem[]): OutboxItem[] {
@@ -33,10 +31,10 @@ function limitBatchSize(items: OutboxItem[]): OutboxItem[] {
 
 /** Embeds each stored payload as it is. The other fields are ids and names that need no escaping. */
 function serializeBatch(items: OutboxItem[]): string {
-  const serializedItems = items.map(
-    ({ id, entity, recordId, op, payloadJson }) =>
-      `{"id":"${id}","entity":"${entity}","op":"${op}","recordId":"${recordId}","payload":${payloadJson}}`,
-  );
+  const serializedItems = items.map(({ id, entity, recordId, op, payloadJson, baseUpdatedAt }) => {
+    const baseJson = baseUpdatedAt ? `,"baseUpdatedAt":"${baseUpdatedAt}"` : "";
+    return `{"id":"${id}","entity":"${entity}","op":"${op}","recordId":"${recordId}","payload":${payloadJson}${baseJson}}`;
+  });
   return `{"items":[${serializedItems.join(",")}]}`;
 }
 
@@ -49,25 +47,36 @@ export class Pusher {
     private readonly api: AuthorizedApi,
   ) {}
 
-  /** Sends batches until no sendable item is left. Throws at the first failed attempt. */
-  async pushItems(): Promise<void> {
+  /**
+   * Sends batches until no sendable item is left, and throws at the first failed attempt. Returns
+   * whether the server said that there is nothing to pull.
+   */
+  async pushItems(): Promise<{ isUpToDate: boolean }> {
     const { outbox } = this.store;
+    let isUpToDate = false;
     while (outbox.hasSendableItems()) {
       const items = limitBatchSize(outbox.listSendableItems(this.batchLimit.value));
       try {
-        await this.pushBatch(items);
+        isUpToDate = !(await this.pushBatch(items)).hasMore;
         this.batchLimit.double();
       } catch (error) {
         this.handleBatchError(items, error);
       }
     }
+    return { isUpToDate };
   }
 
-  private async pushBatch(items: OutboxItem[]): Promise<void> {
-    this.store.outbox.markSending(items.map((item) => item.id));
-    const { results, serverTime } = await this.api.sendRequest(
-      { method: "POST", path: "/sync/push", compressedJson: serializeBatch(items) },
-      pushResponseSchema,
+  private async pushBatch(items: OutboxItem[]): Promise<SyncPosition> {
+    const { store } = this;
+    store.outbox.markSending(items.map((item) => item.id));
+    const { results, position, serverTime } = await this.api.sendRequest(
+      {
+        method: "POST",
+        path: "/sync/push",
+        query: { since: getCursor(store) },
+        compressedJson: serializeBatch(items),
+      },
+      replySchema,
     );
 
     const resultsById = new Map(results.map((result) => [result.id, result]));
@@ -77,29 +86,11 @@ export class Pusher {
         throw new ApiError("invalidReply", `Push reply has no result for item ${item.id}`);
       return { item, result };
     });
-    this.store.clock.recordServerTime(serverTime);
-    await processInChunks(itemResults, (chunk) => this.applyResults(chunk));
-  }
-
-  private applyResults(itemResults: ItemResult[]): void {
-    const { database, outbox } = this.store;
-    const acceptedItems = itemResults
-      .filter(({ result }) => result.status !== "rejected")
-      .map(({ item }) => item);
-
-    database.runInTransaction(() => {
-      outbox.removeItems(acceptedItems.map((item) => item.id));
-      for (const { item, result } of itemResults) {
-        if (result.status === "rejected") outbox.rejectItem(item.id, result.error);
-        else if (item.entity === "project") outbox.requeueForbiddenItems(item.recordId);
-      }
-      applyServerRecords(
-        this.store,
-        itemResults.flatMap(({ item, result }) =>
-          result.record ? [{ entity: item.entity, payload: result.record }] : [],
-        ),
-      );
-    });
+    store.clock.recordServerTime(serverTime);
+    await advancePosition(store, position, () =>
+      processInChunks(store.database, itemResults, (chunk) => applyPushResults(store, chunk)),
+    );
+    return position;
   }
 
   /** Narrows down a batch that was refused as a whole; otherwise counts the attempt and rethrows. */

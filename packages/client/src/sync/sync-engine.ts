@@ -6,7 +6,9 @@ import { MediaSync } from "../media/media-sync";
 import { computeBackoffMs } from "./backoff";
 import { Puller } from "./puller";
 import { Pusher } from "./pusher";
+import { requeueLostRecords } from "./restore-recovery";
 import { classifySyncError, type SyncProblem, type SyncStatus } from "./sync-status";
+import { confirmUploads, listUnconfirmedUploads } from "./upload-confirmation";
 
 const LAST_SYNC_KEY = "lastSyncedAt";
 
@@ -107,29 +109,34 @@ export class SyncEngine {
 
   private async runSync(): Promise<void> {
     this.setSyncing(true);
-    if (!this.backoffTimer) {
-      this.pushProblem = await this.runStep(() => this.pusher.pushItems());
+    const isPushSkipped = this.backoffTimer !== null;
+    let isUpToDate = false;
+    if (!isPushSkipped) {
+      this.pushProblem = await this.runStep(async () => {
+        ({ isUpToDate } = await this.pusher.pushItems());
+      });
       if (this.pushProblem) this.startBackoff();
       else this.clearPushBackoff();
     }
-    this.pullProblem = await this.runStep(() => this.pullRecords());
+
+    // A reply after a run that got none is a reconnection, even with no network event.
+    const wasUnreachable =
+      this.pullProblem !== null || (isPushSkipped && this.pushProblem === "unreachable");
+    this.pullProblem = await this.runStep(() => this.pullRecords(isUpToDate, wasUnreachable));
     if (this.isOnline || !this.pullProblem)
       await this.runStep(async () => this.media.startTransfers());
     this.setSyncing(false);
   }
 
-  private async pullRecords(): Promise<void> {
+  private async pullRecords(isUpToDate: boolean, wasUnreachable: boolean): Promise<void> {
     const { clock, outbox, syncState } = this.store;
-    const { failedCount } = outbox.countItems();
-    await this.puller.pullRecords();
+    const uploadIds = listUnconfirmedUploads(this.store);
+    if (!isUpToDate || uploadIds.length > 0) await this.puller.pullRecords();
+    await requeueLostRecords(this.store);
+    await confirmUploads(this.store, this.api, uploadIds);
 
-    // A pull that succeeds after a failed one is a reconnection, even with no network event.
-    const hasReconnected = this.pullProblem !== null;
-    const canResumePush = hasReconnected && this.backoffTimer !== null;
-    if (hasReconnected) this.clearBackoff();
-    const hasRequeuedItems = outbox.countItems().failedCount < failedCount;
-    if (canResumePush || hasRequeuedItems) this.isRunRequested = true;
-
+    if (wasUnreachable) this.clearBackoff();
+    if (!this.backoffTimer && outbox.hasSendableItems()) this.isRunRequested = true;
     if (!this.pushProblem) syncState.setValue(LAST_SYNC_KEY, clock.getTimestamp());
     this.completions.emit();
   }

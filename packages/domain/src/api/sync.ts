@@ -17,8 +17,24 @@ export const pushItemSchema = z.object({
   recordId: z.string(),
   op: z.enum(["upsert", "delete"]),
   payload: recordPayloadSchema,
+  /** The `updatedAt` of the version that the writer edited. Omitted for a new record. */
+  baseUpdatedAt: timestampSchema.optional(),
 });
 export type PushItem = z.output<typeof pushItemSchema>;
+
+const cursorSchema = z.string().max(200);
+
+const syncPositionSchema = z.object({
+  cursor: z.string(),
+  /** Whether a pull from `cursor` has records to send. */
+  hasMore: z.boolean(),
+  /** True if `since` names a commit that a restore from backup lost; the position starts over. */
+  isReset: z.boolean().optional(),
+});
+export type SyncPosition = z.output<typeof syncPositionSchema>;
+
+/** With `since`, which is empty before the first pull, the reply has a `position`. */
+export const pushQuerySchema = z.object({ since: cursorSchema.optional() });
 
 export const pushRequestSchema = z.object({ items: z.array(pushItemSchema) });
 
@@ -33,19 +49,18 @@ export type PushResult = z.output<typeof pushResultSchema>;
 
 export const pushResponseSchema = z.object({
   results: z.array(pushResultSchema),
+  position: syncPositionSchema.optional(),
   serverTime: timestampSchema,
 });
 export type PushResponse = z.output<typeof pushResponseSchema>;
 
 export const pullQuerySchema = z.object({
-  since: z.string().max(200).optional(),
+  since: cursorSchema.optional(),
   limit: z.coerce.number().int().min(1).default(MAX_PULL_RECORD_COUNT),
 });
 
-export const pullResponseSchema = z.object({
+export const pullResponseSchema = syncPositionSchema.extend({
   records: z.array(z.object({ entity: z.string(), payload: recordPayloadSchema })),
-  cursor: z.string(),
-  hasMore: z.boolean(),
   serverTime: timestampSchema,
 });
 export type PullResponse = z.output<typeof pullResponseSchema>;

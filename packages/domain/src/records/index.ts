@@ -10,3 +10,4 @@ export * from "./references";
 export * from "./site";
 export * from "./time-entry";
 export * from "./validate-record";
+export * from "./versions";

@@ -1,0 +1,59 @@
+import {
+  listDifferingFields,
+  listOverwrittenVersions,
+  type PushResult,
+  type RecordPayload,
+} from "@rodbook/domain";
+
+import type { LocalDatabase } from "../storage/local-database";
+import type { OutboxItem } from "./outbox";
+
+/**
+ * This device's latest confirmed edit of each record, and its edits that lost to another device's.
+ * Its change topic is `conflicts`.
+ */
+export class OwnEdits {
+  constructor(private readonly database: LocalDatabase) {}
+
+  /** Stores the edit of `item`, which the server applied or superseded. */
+  recordResult(item: OutboxItem, { status, record }: PushResult): void {
+    const sentPayload: RecordPayload = JSON.parse(item.payloadJson);
+    const isContentCurrent = !record || listDifferingFields(sentPayload, record).length === 0;
+    // The server replaces an `updatedAt` that is too far ahead.
+    const payload = isContentCurrent ? (record ?? sentPayload) : sentPayload;
+    const isOverwritten = status === "superseded" && !isContentCurrent;
+
+    this.database.runStatement("DELETE FROM own_edits WHERE record_id = ? AND NOT is_overwritten", [
+      item.recordId,
+    ]);
+    this.database.runStatement("INSERT OR REPLACE INTO own_edits VALUES (?, ?, ?, ?, ?)", [
+      item.recordId,
+      payload.updatedAt,
+      item.entity,
+      Number(isOverwritten),
+      JSON.stringify(payload),
+    ]);
+    this.database.notifyChange("conflicts");
+  }
+
+  /** Marks this device's edit as overwritten if `serverPayload` says that a writer never saw it. */
+  detectOverwrite(serverPayload: RecordPayload): void {
+    const overwrittenVersions = listOverwrittenVersions(serverPayload);
+    if (overwrittenVersions.length === 0) return;
+    const row = this.database.selectRow<{ payload: string }>(
+      "SELECT payload FROM own_edits WHERE record_id = ? AND NOT is_overwritten",
+      [serverPayload.id],
+    );
+    if (!row) return;
+
+    const ownPayload: RecordPayload = JSON.parse(row.payload);
+    const isOverwritten =
+      overwrittenVersions.includes(ownPayload.updatedAt) &&
+      listDifferingFields(ownPayload, serverPayload).length > 0;
+    if (!isOverwritten) return;
+    this.database.runStatement("UPDATE own_edits SET is_overwritten = 1 WHERE record_id = ?", [
+      serverPayload.id,
+    ]);
+    this.database.notifyChange("conflicts");
+  }
+}

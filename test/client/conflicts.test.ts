@@ -1,0 +1,92 @@
+import { ConflictRepository } from "@rodbook/client/history";
+
+import { createSyncFixture, dropReply, interceptPath } from "./sync-fixture";
+
+function listConflictDepths(device) {
+  return new ConflictRepository(device.store)
+    .listConflicts()
+    .map(({ ownPayload, currentPayload }) => [ownPayload.depthIn, currentPayload.depthIn]);
+}
+
+/** The device sets a rod to 31 in; a minute later, unaware of that, its teammate sets it to 32 in. */
+async function createConcurrentEdits() {
+  const { device, rodIds, addTeammate } = await createSyncFixture({ depthsIn: [30] });
+  const { teammateDevice } = await addTeammate();
+  device.rods.updateRod(rodIds[0], { depthIn: 31 });
+  teammateDevice.clockOffsetMs = 60_000;
+  teammateDevice.rods.updateRod(rodIds[0], { depthIn: 32 });
+  return { device, teammateDevice, rodId: rodIds[0] };
+}
+
+async function syncInOrder(...devices) {
+  for (const device of devices) await device.syncNow();
+}
+
+test("an edit that arrives after the later one is a conflict for its author only", async () => {
+  const { device, teammateDevice } = await createConcurrentEdits();
+
+  await syncInOrder(teammateDevice, device, teammateDevice);
+
+  expect([listConflictDepths(device), listConflictDepths(teammateDevice)]).toEqual([
+    [[31, 32]],
+    [],
+  ]);
+});
+
+test("an edit that was applied and then overwritten is a conflict for its author only", async () => {
+  const { device, teammateDevice } = await createConcurrentEdits();
+
+  await syncInOrder(device, teammateDevice, device);
+
+  expect([listConflictDepths(device), listConflictDepths(teammateDevice)]).toEqual([
+    [[31, 32]],
+    [],
+  ]);
+});
+
+test("an overwrite is reported although the teammate edited again since", async () => {
+  const { device, teammateDevice, rodId } = await createConcurrentEdits();
+  await syncInOrder(device, teammateDevice);
+
+  teammateDevice.rods.updateRod(rodId, { depthIn: 33 });
+  await syncInOrder(teammateDevice, device);
+
+  expect(listConflictDepths(device)).toEqual([[31, 33]]);
+});
+
+test("a teammate's correction of an edit that they had seen is no conflict", async () => {
+  const { device, rodIds, addTeammate } = await createSyncFixture({ depthsIn: [30] });
+  device.rods.updateRod(rodIds[0], { depthIn: 31 });
+  await device.syncNow();
+  const { teammateDevice } = await addTeammate();
+
+  teammateDevice.rods.updateRod(rodIds[0], { depthIn: 32 });
+  await syncInOrder(teammateDevice, device);
+
+  expect(listConflictDepths(device)).toEqual([]);
+});
+
+test("a device's own edit after a lost reply is no conflict", async () => {
+  const { device, rodIds } = await createSyncFixture({ depthsIn: [30] });
+  device.rods.updateRod(rodIds[0], { depthIn: 31 });
+  device.interceptRequest = interceptPath("/sync/push", dropReply);
+  await device.syncNow();
+
+  device.interceptRequest = null;
+  device.rods.updateRod(rodIds[0], { depthIn: 32 });
+  await device.syncNow();
+
+  expect(listConflictDepths(device)).toEqual([]);
+});
+
+test("a dismissed conflict does not return with the record's next version", async () => {
+  const { device, teammateDevice, rodId } = await createConcurrentEdits();
+  await syncInOrder(device, teammateDevice, device);
+  const conflictRepository = new ConflictRepository(device.store);
+
+  conflictRepository.dismissConflict(conflictRepository.listConflicts()[0]);
+  teammateDevice.rods.updateRod(rodId, { depthIn: 33 });
+  await syncInOrder(teammateDevice, device);
+
+  expect(listConflictDepths(device)).toEqual([]);
+});
