@@ -1,4 +1,5 @@
 import { useQuery, type QueryKey } from "@tanstack/react-query";
+import { useId } from "react";
 
 interface LocalQueryOptions<Data> {
   queryKey: QueryKey;
@@ -10,8 +11,11 @@ interface LocalQueryOptions<Data> {
 
 /** Returns local data from the first render on, and reads it again when one of `topics` changes. */
 export function useLocalQuery<Data>({ queryKey, topics, readData }: LocalQueryOptions<Data>): Data {
+  // A shared query refetches asynchronously, so a screen opened right after a write would start
+  // from the earlier data. Each caller therefore has its own.
+  const callerId = useId();
   const { data } = useQuery({
-    queryKey,
+    queryKey: [...queryKey, callerId],
     queryFn: readData,
     initialData: readData,
     meta: { topics },
