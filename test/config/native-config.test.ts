@@ -3,7 +3,7 @@ import { dirname } from "node:path";
 import { promisify } from "node:util";
 
 /** Runs the config plugins as a native build does. No request is sent to `apiUrl`. */
-async function introspectConfig(apiUrl) {
+async function introspectConfig(apiUrl, variant = "production") {
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
@@ -13,7 +13,7 @@ async function introspectConfig(apiUrl) {
         ...process.env,
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        APP_VARIANT: "production",
+        APP_VARIANT: variant,
         EXPO_PUBLIC_API_URL: apiUrl,
       },
     },
@@ -34,6 +34,35 @@ describe("a build with an https server", () => {
 
   beforeAll(async () => {
     build = await introspectConfig("https://rodbook.test/api");
+  });
+
+  test("asks for no iOS permission besides the camera, photos and location in use", () => {
+    const usageKeys = Object.keys(build.ios.infoPlist).filter((key) =>
+      key.endsWith("UsageDescription"),
+    );
+
+    // The motion text is required by Apple, and the local network text is removed from release builds.
+    expect(usageKeys.sort()).toEqual([
+      "NSCameraUsageDescription",
+      "NSLocalNetworkUsageDescription",
+      "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
+      "NSPhotoLibraryUsageDescription",
+    ]);
+  });
+
+  test("keeps only the Android permissions that it uses", () => {
+    const permissions = build.android.manifest.manifest["uses-permission"]
+      .filter(({ $ }) => $["tools:node"] !== "remove")
+      .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+
+    expect(permissions.sort()).toEqual([
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "INTERNET",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
   });
 
   test("has a share extension in the app's group", () => {
@@ -102,8 +131,12 @@ describe("a build with an https server", () => {
 });
 
 test("a build with an http server claims no domain", async () => {
-  const { ios, intentFilters } = await introspectConfig("http://127.0.0.1:3000");
+  const { ios, intentFilters } = await introspectConfig("http://127.0.0.1:3000", "development");
 
   expect(ios.entitlements["com.apple.developer.associated-domains"] ?? []).toEqual([]);
   expect(intentFilters.filter((filter) => filter.isVerified)).toEqual([]);
+});
+
+test("a production build refuses an http server", async () => {
+  await expect(introspectConfig("http://127.0.0.1:3000")).rejects.toMatchObject({ code: 1 });
 });
