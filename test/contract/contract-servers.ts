@@ -1,3 +1,5 @@
+import type { Diagnostic } from "@rodbook/domain";
+
 import { startFakeServer, type FakeServer } from "../fake-server";
 import {
   assignTestProject,
@@ -12,6 +14,7 @@ import {
   type TestUserOptions,
 } from "../support/server";
 import { openApiSession } from "../support/server/api-session";
+import { listTestDiagnostics } from "../support/server/diagnostics";
 import { buildRecord } from "../support/server/record-builders";
 
 export interface ContractServer extends Pick<FakeServer, "url" | "close"> {
@@ -22,6 +25,7 @@ export interface ContractServer extends Pick<FakeServer, "url" | "close"> {
   expireSessionTokens(userId: string): void | Promise<void>;
   expireRefreshTokens(userId: string): void | Promise<void>;
   expireShare(shareId: string): void | Promise<void>;
+  listDiagnostics(userId: string): Diagnostic[] | Promise<Diagnostic[]>;
 }
 
 export function getRealServer(): ContractServer {
@@ -34,6 +38,7 @@ export function getRealServer(): ContractServer {
     expireSessionTokens,
     expireRefreshTokens,
     expireShare,
+    listDiagnostics: listTestDiagnostics,
     // Jest's global teardown stops this server.
     close: async () => {},
   };

@@ -4,6 +4,7 @@ import { buildServer } from "@rodbook/server";
 
 import { getTestServerUrl, openTestDatabase } from "../support/server";
 import { sendRequest, toItem } from "../support/server/api-session";
+import { buildDiagnostic } from "../support/server/diagnostics";
 import { createMediaClient } from "../support/server/media-requests";
 import { buildRecord, editRecord } from "../support/server/record-builders";
 import {
@@ -47,6 +48,7 @@ const API_ACCESS = {
   "POST /auth/logout":         [204,    204,    204,   204,      204,  204,     401],
   "POST /sync/push":           [WRITES, WRITES, 200,   200,      200,  403,     401],
   "GET /sync/pull":            [READS,  READS,  200,   200,      200,  403,     401],
+  "POST /sync/missing-media":  [200,    200,    200,   200,      200,  403,     401],
   "GET /records/:id/versions": [READS,  READS,  404,   404,      404,  403,     401],
   "PUT /media/*":              [200,    200,    404,   404,      404,  403,     401],
   "GET /media/*":              [READS,  READS,  404,   404,      404,  403,     401],
@@ -55,6 +57,7 @@ const API_ACCESS = {
   "DELETE /shares/:share":     [204,    404,    404,   404,      404,  403,     401],
   "GET /shares/:share":        [READS,  READS,  READS, READS,    410,  403,     401],
   "POST /shares/:share/clone": [200,    200,    200,   200,      410,  403,     401],
+  "POST /diagnostics":         [204,    204,    204,   204,      204,  403,     401],
 };
 
 /** The routes that the fake server lacks. The test server has no app ids configured. */
@@ -85,6 +88,8 @@ function buildInputsByRoute({ projectId, photo, share }, user) {
     "POST /auth/login": { body: { login: user.username, password: user.password } },
     "POST /auth/refresh": { body: { refreshToken: user.refreshToken } },
     "POST /sync/push": { body: { items: [toItem(editRecord(photo, { caption: "" }))] } },
+    "POST /sync/missing-media": { body: { recordIds: [photo.payload.id] } },
+    "POST /diagnostics": { body: { entries: [buildDiagnostic()] } },
     "GET /records/:id/versions": { parameter: projectId },
     "PUT /media/*": { parameter: photo.payload.remoteKey, body: PROJECT_TEXT },
     "GET /media/*": { parameter: photo.payload.remoteKey },

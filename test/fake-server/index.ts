@@ -5,11 +5,12 @@ import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { setTimeout as delay } from "node:timers/promises";
 
-import type { RecordPayload, SyncRecord } from "@rodbook/domain";
+import type { Diagnostic, RecordPayload, SyncRecord } from "@rodbook/domain";
 import { ApiError } from "@rodbook/server/protocol";
 
 import type { TestUser, TestUserOptions } from "../support/server/test-user";
 import { FakeAccounts } from "./fake-accounts";
+import { FakeDiagnostics } from "./fake-diagnostics";
 import { FakeMedia } from "./fake-media";
 import { FakeRecords } from "./fake-records";
 import { FakeShares } from "./fake-shares";
@@ -38,6 +39,7 @@ export interface FakeServer {
   /** Stores `record` without validation, as a newer server version could. */
   putRecord(userId: string, record: SyncRecord): void;
   expireShare(shareId: string): void;
+  listDiagnostics(userId: string): Diagnostic[];
   setMode(mode: FakeServerMode): void;
   close(): Promise<void>;
 }
@@ -62,6 +64,7 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
   const records = new FakeRecords();
   const media = new FakeMedia(records);
   const shares = new FakeShares(records, media);
+  const diagnostics = new FakeDiagnostics();
   const requests: FakeRequest[] = [];
   let mode: FakeServerMode = "normal";
 
@@ -76,7 +79,11 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
 
     let body: object | undefined;
     try {
-      body = await routeRequest({ accounts, records, media, shares }, request, message);
+      body = await routeRequest(
+        { accounts, records, media, shares, diagnostics },
+        request,
+        message,
+      );
     } finally {
       if (mode === "slow") await delay(slowDelayMs, undefined, { ref: false });
     }
@@ -108,6 +115,7 @@ export async function startFakeServer({ slowDelayMs = 1_000 } = {}): Promise<Fak
     listRecords: (entity) => records.listRecords(entity),
     putRecord: (userId, record) => records.putRecord(userId, record),
     expireShare: (shareId) => shares.expireShare(shareId),
+    listDiagnostics: (userId) => diagnostics.listEntries(userId),
     setMode: (nextMode) => {
       mode = nextMode;
     },

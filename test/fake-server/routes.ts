@@ -4,6 +4,7 @@ import { gunzipSync } from "node:zlib";
 
 import {
   cloneBodySchema,
+  diagnosticsRequestSchema,
   idSchema,
   loginRequestSchema,
   logoutRequestSchema,
@@ -16,6 +17,7 @@ import { ApiError, parseInput, readBearerToken } from "@rodbook/server/protocol"
 
 import type { TestUser } from "../support/server/test-user";
 import type { FakeAccounts } from "./fake-accounts";
+import type { FakeDiagnostics } from "./fake-diagnostics";
 import type { FakeMedia } from "./fake-media";
 import type { FakeRecords } from "./fake-records";
 import type { FakeShares } from "./fake-shares";
@@ -28,6 +30,7 @@ export interface FakeStores {
   records: FakeRecords;
   media: FakeMedia;
   shares: FakeShares;
+  diagnostics: FakeDiagnostics;
 }
 
 export interface FakeRequest {
@@ -72,7 +75,7 @@ export function getSuccessStatus({ method, path }: FakeRequest): number {
 
 /** Returns the JSON or stream of a reply or undefined for a 204, or throws an `ApiError`. */
 export async function routeRequest(
-  { accounts, records, media, shares }: FakeStores,
+  { accounts, records, media, shares, diagnostics }: FakeStores,
   { method, path, query, headers, body }: FakeRequest,
   message: IncomingMessage,
 ): Promise<object | undefined> {
@@ -106,6 +109,12 @@ export async function routeRequest(
       const missingFlags = await Promise.all(recordIds.map((id) => media.isMissing(user.id, id)));
       return { recordIds: recordIds.filter((_id, index) => missingFlags[index]) };
     }
+    case "POST /diagnostics":
+      diagnostics.storeEntries(
+        accounts.authenticateUser(sessionToken).id,
+        parseInput(diagnosticsRequestSchema, body).entries,
+      );
+      return undefined;
     case "GET /sync/pull": {
       const user = accounts.authenticateUser(sessionToken);
       return { ...records.pullPage(user.id, parseInput(pullQuerySchema, query)), serverTime };

@@ -7,8 +7,10 @@ import {
   disableTestUser,
   getTestDatabaseUrl,
   getTestServerUrl,
+  queryTestDatabase,
 } from "../support/server";
 import { openApiSession, sendRequest } from "../support/server/api-session";
+import { buildDiagnostic, sendDiagnostics } from "../support/server/diagnostics";
 import { buildRecord } from "../support/server/record-builders";
 import { generateUserFields } from "../support/server/test-user";
 import { runEntryPoint } from "./run-entry-point";
@@ -203,4 +205,44 @@ test.each([
   ["list-users", "--company"],
 ])("%s names an unknown %s", async (command, option) => {
   expectFailure(await runAdmin([command, option, "unknown"]), '"unknown"');
+});
+
+test("list-diagnostics prints a user's entries, newest first", async () => {
+  const user = await openApiSession(getTestServerUrl(), await createTestUser());
+  await sendDiagnostics(user, [
+    buildDiagnostic({ occurrenceCount: 8 }),
+    buildDiagnostic({
+      source: "render",
+      route: "projects",
+      errorName: "TypeError",
+      errorCode: undefined,
+      stackFrames: ["ProjectRow@1:482"],
+      lastOccurredAt: "2025-06-03T09:00:00.000Z",
+    }),
+  ]);
+
+  const { stdout } = await runAdmin(["list-diagnostics", "--user", user.username]);
+
+  expect(stdout.trimEnd().split("\n")).toEqual([
+    "LAST                      COUNT  DEVICE    APP    SOURCE  ERROR             LOCATION",
+    "2025-06-03T09:00:00.000Z  1      5d1c9a02  1.2.3  render  TypeError         projects ProjectRow@1:482",
+    "2025-06-02T14:00:00.000Z  8      5d1c9a02  1.2.3  sync    ApiError timeout",
+  ]);
+});
+
+test.each([
+  ["a table", []],
+  ["JSON", ["--json"]],
+])("list-diagnostics prints no control character in %s", async (_format, formatArgs) => {
+  const user = await createTestUser();
+  const entry = buildDiagnostic({ route: "projects\u001b[2J\u009b2J\u007f\r" });
+  await queryTestDatabase("insert into diagnostics (user_id, id, entry) values ($1, $2, $3)", [
+    user.id,
+    entry.id,
+    entry,
+  ]);
+
+  const { stdout } = await runAdmin(["list-diagnostics", "--user", user.id, ...formatArgs]);
+
+  expect(stdout.replaceAll("\n", "")).toMatch(/^\P{Cc}*projects\P{Cc}*$/u);
 });

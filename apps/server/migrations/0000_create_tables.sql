@@ -9,6 +9,14 @@ CREATE TABLE "companies" (
 	"last_commit_id" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diagnostics" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"entry" jsonb NOT NULL,
+	"received_at" timestamp with time zone DEFAULT statement_timestamp() NOT NULL,
+	CONSTRAINT "diagnostics_pkey" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "login_attempts" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"attempt_count" integer NOT NULL,
@@ -94,6 +102,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+ALTER TABLE "diagnostics" ADD CONSTRAINT "diagnostics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 
 import { requireSession } from "./auth/require-session";
 import { registerAuthRoutes } from "./auth/routes";
+import { registerDiagnosticRoutes } from "./diagnostics/routes";
 import { registerHealthRoutes } from "./health/routes";
 import { registerCompression } from "./http/compression";
 import type { ServerContext } from "./http/context";
@@ -70,6 +71,7 @@ export async function buildServer({
     await authenticatedScope.register(registerMissingMediaRoutes, context);
     await authenticatedScope.register(registerMediaRoutes, context);
     await authenticatedScope.register(registerShareRoutes, context);
+    await authenticatedScope.register(registerDiagnosticRoutes, context);
   });
   return server;
 }

@@ -1,4 +1,5 @@
 import type { ClientServices } from "./client-services";
+import { DiagnosticLog } from "./diagnostics/diagnostic-log";
 import { MediaStore } from "./media/media-store";
 import { MediaTable } from "./media/media-table";
 import { RecordStore } from "./records/record-store";
@@ -28,10 +29,14 @@ export interface AccountStore {
   preferences: KeyValueTable;
   syncState: KeyValueTable;
   clock: ServerClock;
+  diagnostics: DiagnosticLog;
   generateId(): string;
 }
 
-export function openAccountStore(services: ClientServices, userId: string): AccountStore {
+export function openAccountStore(
+  services: ClientServices & { appVersion?: string },
+  userId: string,
+): AccountStore {
   const generateId = (): string => services.generateId();
   const database = new LocalDatabase(
     services.openDatabase(`account-${userId}.db`),
@@ -64,6 +69,10 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
     preferences: new KeyValueTable(database, "preferences"),
     syncState,
     clock,
+    diagnostics: new DiagnosticLog(syncState, clock, generateId, {
+      deviceId,
+      appVersion: services.appVersion || undefined,
+    }),
     generateId,
   };
 }

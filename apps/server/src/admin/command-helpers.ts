@@ -25,6 +25,14 @@ export function createProjectOption(): Option {
     .makeOptionMandatory();
 }
 
+/** `JSON.stringify` leaves U+007F to U+009F unescaped, and a terminal would interpret them. */
+function formatJson(data: unknown): string {
+  return JSON.stringify(data).replace(
+    /\p{Cc}/gu,
+    (character) => `\\u00${character.charCodeAt(0).toString(16)}`,
+  );
+}
+
 /** Returns a commander action that runs `operation` on the migrated database and prints its output. */
 export function createAction<Options>(
   operation: (database: Database, options: Options) => Promise<CommandOutput>,
@@ -34,7 +42,7 @@ export function createAction<Options>(
     try {
       await migrateDatabase(database);
       const { data, text } = await operation(database, options);
-      const output = command.optsWithGlobals().json ? JSON.stringify(data) : text;
+      const output = command.optsWithGlobals().json ? formatJson(data) : text;
       // console.log appends a line feed, which after CSV's own would be an empty record.
       console.log(output.replace(/\n$/, ""));
     } finally {

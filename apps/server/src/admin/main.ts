@@ -2,6 +2,7 @@ import { Command } from "commander";
 
 import { reportFailure } from "../report-failure";
 import { registerAccountCommands } from "./account-commands";
+import { registerDiagnosticCommands } from "./diagnostic-commands";
 import { registerExportCommands } from "./export-commands";
 import { registerProjectCommands } from "./project-commands";
 
@@ -13,5 +14,6 @@ const program = new Command("admin")
 registerAccountCommands(program);
 registerProjectCommands(program);
 registerExportCommands(program);
+registerDiagnosticCommands(program);
 
 program.parseAsync().catch(reportFailure);

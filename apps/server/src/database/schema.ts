@@ -1,4 +1,4 @@
-import type { PushResult, RecordPayload } from "@rodbook/domain";
+import type { Diagnostic, PushResult, RecordPayload } from "@rodbook/domain";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -6,6 +6,7 @@ import {
   index,
   integer,
   json,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -158,4 +159,19 @@ export const shareLinks = pgTable(
     isRevoked: boolean().notNull(),
   },
   (table) => [index("share_links_project_index").on(table.projectId)],
+);
+
+export const diagnostics = pgTable(
+  "diagnostics",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    id: uuid().notNull(),
+    entry: jsonb().$type<Diagnostic>().notNull(),
+    receivedAt: timestamp({ withTimezone: true })
+      .notNull()
+      .default(sql`statement_timestamp()`),
+  },
+  (table) => [primaryKey({ name: "diagnostics_pkey", columns: [table.userId, table.id] })],
 );

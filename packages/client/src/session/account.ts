@@ -3,6 +3,7 @@ import type { User } from "@rodbook/domain";
 import type { AccountStore } from "../account-store";
 import type { AuthorizedApi } from "../api/authorized-api";
 import type { ClientServices } from "../client-services";
+import { startDiagnosticUploads } from "../diagnostics/diagnostic-uploads";
 import { SyncEngine } from "../sync/sync-engine";
 import { startSyncTriggers } from "../sync/sync-triggers";
 
@@ -25,6 +26,8 @@ export function openAccount(
   // If this fails, the next start repeats it.
   store.media.reconcileFiles().catch(() => undefined);
   const sync = new SyncEngine(store, api, services);
+  sync.failures.subscribe((error) => store.diagnostics.recordError(error, { source: "sync" }));
+  const stopDiagnosticUploads = startDiagnosticUploads(store.diagnostics, api, sync.completions);
   const stopSyncTriggers = startSyncTriggers(sync, store.outbox, services.networkMonitor);
   return {
     user,
@@ -33,6 +36,7 @@ export function openAccount(
     sync,
     close: () => {
       stopSyncTriggers();
+      stopDiagnosticUploads();
       api.close();
       sync.clearBackoff();
     },

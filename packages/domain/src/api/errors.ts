@@ -4,19 +4,21 @@ import { z } from "zod";
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
 export type ApiErrorBody = z.output<typeof apiErrorSchema>;
 
-export type ApiErrorCode =
-  | "invalid_request"
-  | "invalid_credentials"
-  | "unauthorized"
-  | "account_disabled"
-  | "not_found"
-  | "payload_too_large"
-  | "too_many_requests"
-  | "invalid_record"
-  | "forbidden"
-  | "media_pending"
-  | "size_mismatch"
-  | "conflict"
-  | "link_invalid"
-  | "unavailable"
-  | "internal_error";
+export const API_ERROR_CODES = [
+  "invalid_request",
+  "invalid_credentials",
+  "unauthorized",
+  "account_disabled",
+  "not_found",
+  "payload_too_large",
+  "too_many_requests",
+  "invalid_record",
+  "forbidden",
+  "media_pending",
+  "size_mismatch",
+  "conflict",
+  "link_invalid",
+  "unavailable",
+  "internal_error",
+] as const;
+export type ApiErrorCode = (typeof API_ERROR_CODES)[number];

@@ -1,4 +1,5 @@
 export * from "./auth";
+export * from "./diagnostics";
 export * from "./errors";
 export * from "./media";
 export * from "./shares";

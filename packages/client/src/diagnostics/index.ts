@@ -1,0 +1,1 @@
+export type { ErrorContext } from "./diagnostic-log";
