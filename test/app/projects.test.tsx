@@ -201,7 +201,7 @@ test("the bore list shows each bore's footage and status", async () => {
 
   await pressControls(/^Maple Street/, /^Bores/);
 
-  expect(await screen.findByText("20 ft · 2 rods Complete · Jan 8, 2027")).toBeOnTheScreen();
+  expect(await screen.findByText("20 ft · 2 rods · Jan 8, 2027 Complete")).toBeOnTheScreen();
 });
 
 test("a bore is deleted from the list after a confirmation", async () => {

@@ -16,6 +16,7 @@ import type { ReactNode } from "react";
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
 import { ChoiceField } from "../../forms/choice-field";
+import { ErrorBanner } from "../../forms/error-banner";
 import { FormScreen } from "../../forms/form-screen";
 import { createStationInput } from "../../forms/station-input";
 import { useDraftForm } from "../../forms/use-draft-form";
@@ -84,7 +85,7 @@ function NewCrossingForm({
   });
   const { control } = form;
   return (
-    <FormScreen title={TITLE} form={form}>
+    <FormScreen title={TITLE} form={form} banner={<ErrorBanner control={control} />}>
       {!params.boreLogId && (
         <ChoiceField
           control={control}

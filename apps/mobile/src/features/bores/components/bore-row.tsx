@@ -28,13 +28,16 @@ interface BoreRowProps {
 export function BoreRow({ boreLog, unit, onDelete }: BoreRowProps): ReactNode {
   // A newer app version may have written a status that has no icon.
   const icon = STATUS_ICONS[boreLog.status ?? "drilling"] ?? STATUS_ICONS.drilling;
-  const footageLine = `${formatDistance(boreLog.drilledFt, unit)} · ${formatCount(boreLog.rodCount, "rod")}`;
-  const statusLine = `${describeStatus(boreLog)} · ${formatCalendarDate(boreLog.date)}`;
+  const summaryLine = [
+    formatDistance(boreLog.drilledFt, unit),
+    formatCount(boreLog.rodCount, "rod"),
+    formatCalendarDate(boreLog.date),
+  ].join(" · ");
   return (
     <ListRow
       leading={<Icon {...icon} />}
       title={boreLog.name}
-      description={`${footageLine}\n${statusLine}`}
+      description={`${summaryLine}\n${describeStatus(boreLog)}`}
       onPress={() => router.navigate(`/bores/${boreLog.id}`)}
       action={
         onDelete && (

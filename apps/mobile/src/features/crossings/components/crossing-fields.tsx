@@ -55,7 +55,7 @@ export function CrossingFields({ control, utilities, unit }: CrossingFieldsProps
           control={control}
           name="potholed"
           label="Potholed here"
-          hint="The crossing reads unverified until it is."
+          hint="Until then, it reads unverified."
         />
       </RowGroup>
     </>
