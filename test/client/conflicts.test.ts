@@ -90,3 +90,33 @@ test("a dismissed conflict does not return with the record's next version", asyn
 
   expect(listConflictDepths(device)).toEqual([]);
 });
+
+test("an overwrite is reported although another teammate had built on the edit", async () => {
+  const { device, rodIds, addTeammate } = await createSyncFixture({ depthsIn: [30] });
+  const { teammateDevice: onlineDevice } = await addTeammate();
+  const { teammateDevice: offlineDevice } = await addTeammate();
+  device.rods.updateRod(rodIds[0], { depthIn: 31 });
+  await syncInOrder(device, onlineDevice);
+  onlineDevice.rods.updateRod(rodIds[0], { notes: "Clay" });
+  await onlineDevice.syncNow();
+
+  offlineDevice.clockOffsetMs = 60_000;
+  offlineDevice.rods.updateRod(rodIds[0], { pitchPct: -2 });
+  await syncInOrder(offlineDevice, device);
+
+  expect(listConflictDepths(device)).toEqual([[31, 30]]);
+});
+
+test("an overwrite is reported after a lost reply to a clock that was an hour ahead", async () => {
+  const { device, teammateDevice, rodId } = await createConcurrentEdits();
+  device.clockOffsetMs = 3_600_000;
+  device.rods.updateRod(rodId, { depthIn: 33 });
+  device.interceptRequest = interceptPath("/sync/push", dropReply);
+  await device.syncNow();
+
+  await teammateDevice.syncNow();
+  device.interceptRequest = null;
+  await device.syncNow();
+
+  expect(listConflictDepths(device)).toEqual([[33, 32]]);
+});

@@ -64,7 +64,7 @@ function limitClockLead(
   return serializeRecord({ entity: record.entity, payload: { ...record.payload, updatedAt } });
 }
 
-/** Names the stored version in the new one if the writer had not seen it, so that its author can be told. */
+/** Adds the interval of versions that the writer had not seen, so that their authors can be told. */
 function trackOverwrittenVersions(
   record: SerializedRecord,
   stored: SyncRecord,
@@ -74,7 +74,7 @@ function trackOverwrittenVersions(
   const isUnseen = baseUpdatedAt !== undefined && baseUpdatedAt !== updatedAt;
   const overwrittenVersions = [
     ...listOverwrittenVersions(stored.payload),
-    ...(isUnseen ? [updatedAt] : []),
+    ...(isUnseen ? [`${baseUpdatedAt}/${updatedAt}`] : []),
   ].slice(-MAX_OVERWRITTEN_VERSION_COUNT);
   if (overwrittenVersions.length === 0) return record;
   return serializeRecord({

@@ -1,4 +1,5 @@
 import {
+  isVersionOverwritten,
   listDifferingFields,
   listOverwrittenVersions,
   type PushResult,
@@ -18,10 +19,14 @@ export class OwnEdits {
   /** Stores the edit of `item`, which the server applied or superseded. */
   recordResult(item: OutboxItem, { status, record }: PushResult): void {
     const sentPayload: RecordPayload = JSON.parse(item.payloadJson);
-    const isContentCurrent = !record || listDifferingFields(sentPayload, record).length === 0;
+    // The server keeps the stored fields that an applied payload omits.
+    const expectedPayload = status === "applied" ? { ...record, ...sentPayload } : sentPayload;
+    const isContentCurrent = !record || listDifferingFields(expectedPayload, record).length === 0;
     // The server replaces an `updatedAt` that is too far ahead.
     const payload = isContentCurrent ? (record ?? sentPayload) : sentPayload;
-    const isOverwritten = status === "superseded" && !isContentCurrent;
+    // If the reply with the replaced `updatedAt` was lost, `detectOverwrite` cannot find the edit.
+    const isTimestampUnknown = record !== undefined && payload.updatedAt > record.updatedAt;
+    const isOverwritten = !isContentCurrent && (status === "superseded" || isTimestampUnknown);
 
     this.database.runStatement("DELETE FROM own_edits WHERE record_id = ? AND NOT is_overwritten", [
       item.recordId,
@@ -38,8 +43,7 @@ export class OwnEdits {
 
   /** Marks this device's edit as overwritten if `serverPayload` says that a writer never saw it. */
   detectOverwrite(serverPayload: RecordPayload): void {
-    const overwrittenVersions = listOverwrittenVersions(serverPayload);
-    if (overwrittenVersions.length === 0) return;
+    if (listOverwrittenVersions(serverPayload).length === 0) return;
     const row = this.database.selectRow<{ payload: string }>(
       "SELECT payload FROM own_edits WHERE record_id = ? AND NOT is_overwritten",
       [serverPayload.id],
@@ -48,7 +52,7 @@ export class OwnEdits {
 
     const ownPayload: RecordPayload = JSON.parse(row.payload);
     const isOverwritten =
-      overwrittenVersions.includes(ownPayload.updatedAt) &&
+      isVersionOverwritten(ownPayload.updatedAt, serverPayload) &&
       listDifferingFields(ownPayload, serverPayload).length > 0;
     if (!isOverwritten) return;
     this.database.runStatement("UPDATE own_edits SET is_overwritten = 1 WHERE record_id = ?", [

@@ -3,9 +3,19 @@ import type { RecordPayload } from "./entities";
 /** Fields that describe a version and not its content. */
 const VERSION_FIELDS = ["updatedAt", "overwrittenVersions"];
 
-/** Returns the `updatedAt` of each recent version that a writer replaced without having seen it. */
+/**
+ * Returns a `start/end` interval for each recent write that replaced versions which its writer had
+ * not seen: those with an `updatedAt` after `start`, up to and including `end`.
+ */
 export function listOverwrittenVersions(payload: RecordPayload): unknown[] {
   return Array.isArray(payload.overwrittenVersions) ? payload.overwrittenVersions : [];
+}
+
+export function isVersionOverwritten(updatedAt: string, currentPayload: RecordPayload): boolean {
+  return listOverwrittenVersions(currentPayload).some((interval) => {
+    const [start, end] = String(interval).split("/");
+    return start < updatedAt && updatedAt <= end;
+  });
 }
 
 /** Returns the fields whose content differs. Omitted, null and empty values are equal. */
