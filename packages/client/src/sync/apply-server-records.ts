@@ -8,16 +8,12 @@ export function applyServerRecords(store: AccountStore, records: readonly SyncRe
   database.runInTransaction(() => {
     const pendingRecordIds = outbox.findPendingRecordIds(records.map(({ payload }) => payload.id));
     for (const record of records) {
-      const { entity, payload } = record;
+      const { payload } = record;
       if (pendingRecordIds.has(payload.id)) {
         outbox.setServerPayload(payload);
       } else {
         recordTable.putRecord(record);
         ownEdits.detectOverwrite(payload);
-      }
-
-      if (entity === "projectMember" && !payload.deleted) {
-        outbox.requeueForbiddenItems(String(payload.projectId));
       }
     }
   });

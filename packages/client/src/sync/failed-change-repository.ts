@@ -69,6 +69,7 @@ export class FailedChangeRepository extends Repository {
       } else {
         recordTable.removeRecord(item.entity, item.recordId);
         mediaTable.removeRows([item.recordId]);
+        database.runStatement("DELETE FROM unconfirmed_records WHERE id = ?", [item.recordId]);
       }
     });
     void media.deleteUnreferencedFiles([item.recordId]);

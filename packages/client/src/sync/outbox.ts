@@ -145,6 +145,14 @@ export class Outbox {
     this.requeueWhere("project_id = ? AND rejection_code = 'forbidden'", [projectId]);
   }
 
+  requeueForbiddenRecords(recordIds: readonly string[]): void {
+    const rows = this.database.selectRows<{ id: string }>(
+      `SELECT id FROM outbox WHERE record_id IN ${ID_LIST} AND rejection_code = 'forbidden'`,
+      [JSON.stringify(recordIds)],
+    );
+    if (rows.length > 0) this.requeueItems(rows.map((row) => row.id));
+  }
+
   requeueSendingItems(): void {
     this.runUpdate("UPDATE outbox SET state = 'queued' WHERE state = 'sending'", []);
   }

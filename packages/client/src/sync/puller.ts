@@ -1,9 +1,4 @@
-import {
-  MAX_PULL_RECORD_COUNT,
-  pullResponseSchema,
-  type PullResponse,
-  type SyncRecord,
-} from "@rodbook/domain";
+import { MAX_PULL_RECORD_COUNT, pullResponseSchema, type PullResponse } from "@rodbook/domain";
 
 import type { AccountStore } from "../account-store";
 import { ApiError } from "../api/api-error";
@@ -11,8 +6,9 @@ import type { AuthorizedApi } from "../api/authorized-api";
 import { AdaptiveLimit, MIN_LIMIT_AFTER_TIMEOUT } from "./adaptive-limit";
 import { applyServerRecords } from "./apply-server-records";
 import { processInChunks } from "./chunks";
-import { requeueDifferingRecords } from "./restore-recovery";
-import { advancePosition, getCursor } from "./sync-position";
+import { resumeAccessibleWork } from "./regained-access";
+import { requeueDifferingRecords, startRecovery } from "./restore-recovery";
+import { getCursor, saveCursor } from "./sync-position";
 
 /** Fetches the server's changes and stores them. */
 export class Puller {
@@ -31,14 +27,20 @@ export class Puller {
       nextPage = page.hasMore ? this.fetchPage(page.cursor) : null;
       // The next iteration reports a rejection; until then it must not count as unhandled.
       nextPage?.catch(() => undefined);
-      await advancePosition(this.store, page, () => this.storeRecords(page.records));
+      await this.storePage(page);
     }
   }
 
-  private storeRecords(records: readonly SyncRecord[]): Promise<void> {
-    return processInChunks(this.store.database, records, (chunk) => {
-      requeueDifferingRecords(this.store, chunk);
-      applyServerRecords(this.store, chunk);
+  /** Saves the cursor in the transaction of the page's last record. */
+  private async storePage({ records, cursor, isReset }: PullResponse): Promise<void> {
+    const { store } = this;
+    if (isReset) startRecovery(store);
+    if (records.length === 0) saveCursor(store, cursor);
+    await processInChunks(store.database, records, (chunk) => {
+      requeueDifferingRecords(store, chunk);
+      applyServerRecords(store, chunk);
+      resumeAccessibleWork(store, chunk);
+      if (chunk.at(-1) === records.at(-1)) saveCursor(store, cursor);
     });
   }
 

@@ -12,7 +12,8 @@ import { AdaptiveLimit, MIN_LIMIT_AFTER_TIMEOUT } from "./adaptive-limit";
 import { applyPushResults, type ItemResult } from "./apply-push-results";
 import { processInChunks } from "./chunks";
 import type { OutboxItem } from "./outbox";
-import { advancePosition, getCursor } from "./sync-position";
+import { startRecovery } from "./restore-recovery";
+import { getCursor, saveCursor } from "./sync-position";
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8. */
 const MAX_BATCH_CHARACTERS = MAX_PUSH_BYTES / 3;
@@ -87,9 +88,10 @@ export class Pusher {
       return { item, result };
     });
     store.clock.recordServerTime(serverTime);
-    await advancePosition(store, position, () =>
-      processInChunks(store.database, itemResults, (chunk) => applyPushResults(store, chunk)),
-    );
+    if (position.isReset) startRecovery(store);
+    // The cursor passes this batch only, and after a kill its remaining items are sent again.
+    saveCursor(store, position.cursor);
+    await processInChunks(store.database, itemResults, (chunk) => applyPushResults(store, chunk));
     return position;
   }
 

@@ -68,8 +68,7 @@ export function requeueDifferingRecords(
 
 function requeueLostRecord(store: AccountStore, record: SyncRecord): void {
   const { entity, payload } = record;
-  const isTeammateFile = entity === "fileItem" && payload.userId !== store.userId;
-  if (isTeammateFile || !isWritable(store, record)) return;
+  if (!isWritable(store, record)) return;
   // Only the server may set `clonedFromId`, so a lost clone returns as an ordinary project.
   const sentRecord =
     entity === "project" ? { entity, payload: { ...payload, clonedFromId: null } } : record;
@@ -79,7 +78,8 @@ function requeueLostRecord(store: AccountStore, record: SyncRecord): void {
 
 /**
  * Queues the records that a complete pull did not deliver. Those of a project that the user is not
- * assigned to stay unconfirmed until the user is assigned again.
+ * assigned to stay unconfirmed until the user is assigned again, and a teammate's file until the
+ * teammate, who alone may create it, has sent it.
  */
 export async function requeueLostRecords(store: AccountStore): Promise<void> {
   const { database, records, recordTable } = store;
@@ -98,10 +98,11 @@ export async function requeueLostRecords(store: AccountStore): Promise<void> {
     // A time entry stays its user's own, whichever project it names.
     const isUnassigned = projectId !== null && records.isUnassigned(projectId);
     const lostRows = database.selectRows<{ id: string }>(
-      isUnassigned
-        ? "SELECT id FROM records WHERE entity = 'timeEntry' AND project_id = ? AND id IN (SELECT id FROM unconfirmed_records)"
-        : "SELECT id FROM unconfirmed_records WHERE project_id IS ? ORDER BY id <> project_id",
-      [projectId],
+      `SELECT id FROM unconfirmed_records AS unconfirmed CROSS JOIN records USING (id)
+       WHERE unconfirmed.project_id IS ? AND (entity = 'timeEntry' OR NOT ?)
+         AND (entity <> 'fileItem' OR payload ->> 'userId' = ?)
+       ORDER BY entity <> 'project'`,
+      [projectId, Number(isUnassigned), store.userId],
     );
     await processInChunks(
       database,

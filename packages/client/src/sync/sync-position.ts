@@ -1,7 +1,4 @@
-import type { SyncPosition } from "@rodbook/domain";
-
 import type { AccountStore } from "../account-store";
-import { startRecovery } from "./restore-recovery";
 
 const CURSOR_KEY = "cursor";
 
@@ -10,13 +7,10 @@ export function getCursor(store: AccountStore): string {
   return store.syncState.getValue<string>(CURSOR_KEY) ?? "";
 }
 
-/** Runs `applyReply`, and only then saves the reply's cursor, so that a kill cannot skip a record. */
-export async function advancePosition(
-  store: AccountStore,
-  position: SyncPosition,
-  applyReply: () => Promise<void>,
-): Promise<void> {
-  if (position.isReset) startRecovery(store);
-  await applyReply();
-  if (position.cursor !== getCursor(store)) store.syncState.setValue(CURSOR_KEY, position.cursor);
+/**
+ * A cursor ahead of the stored records would skip some. One behind them would not name their
+ * commit, so a restore from backup that loses them would go unnoticed.
+ */
+export function saveCursor(store: AccountStore, cursor: string): void {
+  if (cursor !== getCursor(store)) store.syncState.setValue(CURSOR_KEY, cursor);
 }

@@ -18,6 +18,14 @@ export function listUnconfirmedUploads({ database }: AccountStore): string[] {
     .map((row) => row.id);
 }
 
+/** The server reports no missing bytes in a project that the user cannot see, so they are checked again. */
+export function clearUploadConfirmations({ database }: AccountStore, projectId: string): void {
+  database.runStatement(
+    "UPDATE media SET is_confirmed = 0 WHERE record_id IN (SELECT id FROM records WHERE project_id = ?)",
+    [projectId],
+  );
+}
+
 /** Queues again those of `uploadIds` whose bytes the server lacks. The stored cursor must postdate them. */
 export async function confirmUploads(
   store: AccountStore,
