@@ -12,7 +12,8 @@ export async function listIdBatches(database: Queryable, projectId: string): Pro
   const rows = await database
     .select({ id: records.id, payloadBytes: records.payloadBytes })
     .from(records)
-    .where(and(eq(records.projectId, projectId), not(records.deleted), not(records.isPrivate)));
+    .where(and(eq(records.projectId, projectId), not(records.deleted), not(records.isPrivate)))
+    .orderBy(records.sequence);
 
   const batches: string[][] = [[]];
   let batchBytes = 0;
@@ -31,5 +32,6 @@ export function loadBatch(database: Queryable, ids: readonly string[]): Promise<
   return database
     .select({ entity: records.entity, payload: records.payload })
     .from(records)
-    .where(sql`${records.id} = any(${sql.param(ids)})`);
+    .where(sql`${records.id} = any(${sql.param(ids)})`)
+    .orderBy(records.sequence);
 }
