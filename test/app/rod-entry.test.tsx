@@ -170,6 +170,14 @@ describe("editing", () => {
     expect(listDepthsIn(phone, boreLogId)).toEqual([24, 60]);
   });
 
+  test("touching another row does not discard a typed correction", async () => {
+    const { phone, boreLogId } = await openBore({ depthsIn: [12, 24] });
+
+    await pressControls(/^Rod 1,/, "5", /^Rod 2,/, "Save");
+
+    expect(listDepthsIn(phone, boreLogId)).toEqual([60, 24]);
+  });
+
   test('"Insert above" renumbers the later rods', async () => {
     await openBore({ depthsIn: [12, 36] });
 

@@ -6,6 +6,7 @@ import {
   BLANK_READING,
   createReadingInput,
   isBlankInput,
+  listReadingFields,
   type Reading,
   type ReadingError,
   type ReadingInput,
@@ -29,6 +30,11 @@ interface KeypadDraft {
 export interface KeypadState extends KeypadDraft {
   isOpen: boolean;
   error: ReadingError | null;
+}
+
+function isEdited({ input, originalReading }: RodSelection): boolean {
+  const originalInput = createReadingInput(originalReading, input.unit);
+  return listReadingFields(input.unit).some((field) => input[field] !== originalInput[field]);
 }
 
 /** The keypad's state for one bore. It lives outside React so that a key press renders no table row. */
@@ -73,8 +79,15 @@ export class KeypadStore {
     });
   }
 
-  /** A selection is stored only once it is typed in, so a rod that was merely viewed is not restored. */
+  /**
+   * A selection is stored only once it is typed in, so a rod that was merely viewed is not restored.
+   * From then on no other replaces it, so that a stray touch cannot discard the typed reading.
+   */
   selectRod(mode: RodSelection["mode"], rod: Rod): void {
+    if (this.state.selection && isEdited(this.state.selection)) {
+      this.setState({ isOpen: true, error: { message: "Save or cancel this reading first." } });
+      return;
+    }
     const input = mode === "edit" ? createReadingInput(rod, this.unit) : this.createBlankInput();
     this.clearSelection();
     this.setState({

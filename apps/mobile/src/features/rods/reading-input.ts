@@ -28,7 +28,8 @@ export interface ReadingInput extends Record<ReadingField, string> {
 }
 
 export interface ReadingError {
-  quantity: "depth" | "pitch";
+  /** Omitted if no field is at fault. */
+  quantity?: "depth" | "pitch";
   message: string;
 }
 
