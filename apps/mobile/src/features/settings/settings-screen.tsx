@@ -1,4 +1,5 @@
 import { ListRow, RowGroup, ScrollScreen, Section } from "@rodbook/ui";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ScreenHeader } from "../../components/screen-header";
@@ -25,6 +26,12 @@ export function SettingsScreen(): ReactNode {
       <AppearanceSection />
       <Section title="About">
         <RowGroup>
+          <ListRow
+            icon="shield-lock-outline"
+            title="Privacy"
+            description="What Rodbook collects"
+            onPress={() => router.push("/settings/privacy")}
+          />
           <ListRow
             icon="information-outline"
             title="Rodbook"
