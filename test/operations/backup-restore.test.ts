@@ -6,6 +6,7 @@ import { promisify } from "node:util";
 
 import { assignProject } from "@rodbook/server/projects";
 
+import { createFullProject } from "../acceptance/create-full-project";
 import { failWithTimeout, interceptPath } from "../client/sync-fixture";
 import { createBoreFixture, listDepthsIn } from "../support/bore-fixture";
 import { addPhoto, listPhotoBytes } from "../support/photo-fixture";
@@ -192,4 +193,51 @@ test("a member whose assignment was lost sends their rods once assigned again", 
   await memberDevice.syncNow();
 
   expect(listDepthsIn(await openDevice(), boreLogId)).toEqual([10, 20]);
+});
+
+describe("a clone that the restore lost", () => {
+  /** Clones a project after the backup, restores the backup and syncs the recipient's device. */
+  async function recoverLostClone() {
+    const { user, device } = await createFixture();
+    const source = await createFullProject(device);
+    await device.syncWithMedia();
+    const database = openTestDatabase(server.databaseUrl);
+    const recipient = await createTestUser({ companyId: user.companyId }, database);
+    const recipientDevice = await createSignedInDevice(server.url, recipient);
+    const recipientSession = await openApiSession(server.url, recipient);
+    await createBackup();
+    const { token } = await (await openApiSession(server.url, user)).createShare(source.projectId);
+    await recipientSession.cloneShare(token);
+    await recipientDevice.syncWithMedia();
+    const clonedRecords = (await recipientSession.pullPage()).records;
+
+    await restoreBackup();
+    await recipientDevice.syncWithMedia();
+
+    return { source, clonedRecords, recipientSession };
+  }
+
+  test("returns from its owner's device, as an ordinary project", async () => {
+    const { clonedRecords, recipientSession } = await recoverLostClone();
+
+    const expectedRecords = clonedRecords.map(({ entity, payload }) => ({
+      entity,
+      payload: entity === "project" ? { ...payload, clonedFromId: null } : payload,
+    }));
+    expect(new Set((await recipientSession.pullPage()).records)).toEqual(new Set(expectedRecords));
+  });
+
+  test("serves its photo and its file again", async () => {
+    const { source, clonedRecords, recipientSession } = await recoverLostClone();
+
+    const newDevice = await createSignedInDevice(server.url, recipientSession);
+    await newDevice.syncWithMedia();
+
+    function readMediaBytes(entity) {
+      const { payload } = clonedRecords.find((record) => record.entity === entity);
+      return newDevice.services.fileStore.readBytes(newDevice.store.media.getPath(payload.id));
+    }
+    expect(await readMediaBytes("photo")).toEqual(source.photoBytes);
+    expect(await readMediaBytes("fileItem")).toEqual(source.documentBytes);
+  });
 });
