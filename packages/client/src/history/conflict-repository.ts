@@ -1,6 +1,7 @@
 import type { RecordPayload } from "@rodbook/domain";
 
 import { Repository } from "../records/repository";
+import { listFieldChanges } from "./restorable-fields";
 
 /** An edit made on this device that lost to one made without knowledge of it. */
 export interface Conflict {
@@ -10,9 +11,14 @@ export interface Conflict {
   currentPayload: RecordPayload;
 }
 
+function isResolved({ entity, ownPayload, currentPayload }: Conflict): boolean {
+  if (ownPayload.deleted && currentPayload.deleted) return true;
+  return listFieldChanges(entity, ownPayload, currentPayload).length === 0;
+}
+
 /** Its queries depend on the topic `conflicts` and on the records' entities. */
 export class ConflictRepository extends Repository {
-  /** Returns the conflicts that the user has not dismissed, newest first. */
+  /** Returns the conflicts that are neither dismissed nor resolved by a later edit, newest first. */
   listConflicts(): Conflict[] {
     return this.store.database
       .selectRows<{ id: string; entity: string; ownJson: string; currentJson: string }>(
@@ -25,16 +31,27 @@ export class ConflictRepository extends Repository {
         ...conflict,
         ownPayload: JSON.parse(ownJson),
         currentPayload: JSON.parse(currentJson),
-      }));
+      }))
+      .filter((conflict) => !isResolved(conflict));
   }
 
   /** The edit stays in the server's history. */
-  dismissConflict({ ownPayload }: Conflict): void {
+  dismissConflict({ ownPayload }: Pick<Conflict, "ownPayload">): void {
     const { database } = this.store;
     database.runStatement("DELETE FROM own_edits WHERE record_id = ? AND updated_at = ?", [
       ownPayload.id,
       ownPayload.updatedAt,
     ]);
+    database.notifyChange("conflicts");
+  }
+
+  reopenConflict({ entity, ownPayload }: Conflict): void {
+    const { database } = this.store;
+    database.runStatement(
+      `INSERT OR REPLACE INTO own_edits (record_id, updated_at, entity, is_overwritten, payload)
+       VALUES (?, ?, ?, 1, ?)`,
+      [ownPayload.id, ownPayload.updatedAt, entity, JSON.stringify(ownPayload)],
+    );
     database.notifyChange("conflicts");
   }
 }

@@ -12,6 +12,7 @@ import type { LocalDatabase } from "../storage/local-database";
 import type { SqlValue } from "../storage/sql-connection";
 import type { Outbox } from "../sync/outbox";
 import type { ServerClock } from "../sync/server-clock";
+import { markOwnWork } from "./own-work-markers";
 import { InvalidRecordError, WriteForbiddenError } from "./record-errors";
 import type { RecordTable } from "./record-table";
 
@@ -168,6 +169,7 @@ export class RecordStore {
     this.database.runInTransaction(() => {
       this.recordTable.putRecord({ entity, payload });
       this.outbox.enqueueRecord({ entity, payload }, storedPayload);
+      if (!payload.deleted) markOwnWork(this.database, { entity, payload });
     });
   }
 

@@ -14,6 +14,15 @@ export class RecordTable {
     return row ? JSON.parse(row.payload) : null;
   }
 
+  /** Returns the record of any entity that has `id`, even if it is deleted, or null. */
+  findRecord(id: string): SyncRecord | null {
+    const row = this.database.selectRow<{ entity: string; payload: string }>(
+      "SELECT entity, payload FROM records WHERE id = ?",
+      [id],
+    );
+    return row && { entity: row.entity, payload: JSON.parse(row.payload) };
+  }
+
   putRecord(record: SyncRecord): void {
     const { entity, payload } = record;
     this.database.runStatement(
