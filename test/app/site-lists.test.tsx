@@ -70,11 +70,11 @@ describe("delete", () => {
     expect(await findControl(/^Gas,/)).toBeOnTheScreen();
   });
 
-  test("a deleted record's route says that it is missing", async () => {
+  test("a deleted record's route says that it was deleted", async () => {
     const { phone, recordId } = await createProjectWithRecord("utility");
     phone.store.records.deleteRecords("utility", [recordId]);
     await phone.openApp(`/utilities/${recordId}`);
-    expect(await screen.findByText("This utility is not here")).toBeOnTheScreen();
+    expect(await screen.findByText("This utility was deleted")).toBeOnTheScreen();
   });
 });
 

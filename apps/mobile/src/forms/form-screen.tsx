@@ -12,8 +12,6 @@ interface FormScreenProps {
   saveLabel?: string;
   /** Leaves the screen after a save. The default goes back. */
   onSaved?: () => void;
-  /** Releases what the discarded draft referred to. */
-  onDiscard?: () => void;
   /** Stays under the header while the fields scroll. */
   banner?: ReactNode;
   children: ReactNode;
@@ -25,7 +23,6 @@ export function FormScreen({
   form,
   saveLabel = "Save",
   onSaved = router.back,
-  onDiscard,
   banner,
   children,
 }: FormScreenProps): ReactNode {
@@ -50,7 +47,6 @@ export function FormScreen({
   function handleDiscard(): void {
     setBlockedAction(null);
     form.discardDraft();
-    onDiscard?.();
     leaveScreen();
   }
 

@@ -8,6 +8,7 @@ import { BoresSectionRow } from "../bores/components/bores-section-row";
 import { ContinueBoreButton } from "../bores/components/continue-bore-button";
 import { ProjectTotals } from "../bores/components/project-totals";
 import { FilesSectionRow } from "../documents/components/files-section-row";
+import { LostWorkMessages } from "../history/components/lost-work-messages";
 import { SiteSectionRows } from "../site-records/components/site-section-rows";
 import { TicketWarning } from "../tickets/components/ticket-warning";
 import { TicketsSectionRow } from "../tickets/components/tickets-section-row";
@@ -35,6 +36,7 @@ export function ProjectHomeScreen({ projectId }: { projectId: string }): ReactNo
         />
       </ScreenHeader>
       <ReadOnlyMessage project={project} />
+      <LostWorkMessages projectId={projectId} />
       <TicketWarning project={project} />
       <ProjectTotals project={project} />
       <ContinueBoreButton project={project} />
@@ -56,6 +58,14 @@ export function ProjectHomeScreen({ projectId }: { projectId: string }): ReactNo
         icon="file-export-outline"
         onPress={() => router.navigate(`/project-export/${projectId}`)}
       />
+      {project.role !== "unassigned" && (
+        <Button
+          label="Recently deleted"
+          variant="card"
+          icon="delete-restore"
+          onPress={() => router.navigate(`/projects/${projectId}/deleted`)}
+        />
+      )}
     </ScrollScreen>
   );
 }

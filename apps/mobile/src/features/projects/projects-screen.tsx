@@ -4,6 +4,7 @@ import { router, useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { ScreenHeader } from "../../components/screen-header";
+import { DeletedProjectsButton } from "../history/components/deleted-projects-button";
 import { OpenLinkSheet } from "../shares/components/open-link-sheet";
 import { SyncMessages } from "../sync/components/sync-messages";
 import { useSyncStatus } from "../sync/use-sync-status";
@@ -46,6 +47,7 @@ export function ProjectsScreen(): ReactNode {
   return (
     <>
       <ScreenHeader title="Projects">
+        <DeletedProjectsButton />
         {hasProjects && (
           <IconButton icon="link-variant" label="Open a share link" onPress={openLinkSheet} />
         )}

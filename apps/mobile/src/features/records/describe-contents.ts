@@ -1,26 +1,29 @@
 import { formatCount, type Entity } from "@rodbook/domain";
 
-const COUNTED_NOUNS: readonly [entity: Entity, singular: string, plural?: string][] = [
-  ["boreLog", "bore"],
-  ["rod", "rod"],
-  ["utility", "utility", "utilities"],
-  ["tieIn", "tie-in"],
-  ["vaultInspection", "vault inspection"],
-  ["trafficPlan", "traffic control plan"],
-  ["restoration", "restoration"],
-  ["crossing", "crossing"],
-  ["locateTicket", "811 ticket"],
-  ["waypoint", "GPS point"],
-  ["photo", "photo"],
-  ["fileItem", "file"],
-  ["signOff", "signature"],
+import { getEntityName } from "./entity-names";
+
+const COUNTED_ENTITIES: readonly Entity[] = [
+  "boreLog",
+  "rod",
+  "utility",
+  "tieIn",
+  "vaultInspection",
+  "trafficPlan",
+  "restoration",
+  "crossing",
+  "locateTicket",
+  "waypoint",
+  "photo",
+  "fileItem",
+  "signOff",
 ];
 
 /** Returns one phrase for each entity with a non-zero count, such as `2 bores`. */
 export function listCountPhrases(getCount: (entity: Entity) => number): string[] {
-  return COUNTED_NOUNS.flatMap(([entity, singular, plural]) => {
+  return COUNTED_ENTITIES.flatMap((entity) => {
+    const { noun, pluralNoun } = getEntityName(entity);
     const count = getCount(entity);
-    return count > 0 ? [formatCount(count, singular, plural)] : [];
+    return count > 0 ? [formatCount(count, noun, pluralNoun)] : [];
   });
 }
 

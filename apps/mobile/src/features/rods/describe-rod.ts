@@ -10,7 +10,7 @@ import {
   type Rod,
 } from "@rodbook/domain";
 
-function describeOffset(offsetIn: number, unit: DepthUnit): string {
+export function describeOffset(offsetIn: number, unit: DepthUnit): string {
   if (offsetIn === 0) return "On line";
   return `${formatLength(Math.abs(offsetIn), unit)} ${offsetIn < 0 ? "left" : "right"}`;
 }

@@ -3,8 +3,10 @@ import type { SiteEntity, SiteRecord } from "@rodbook/client/site-records";
 import { useState, type ComponentType, type ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
+import { HistoryButton } from "../history/components/history-button";
 import { useProject } from "../projects/use-projects";
 import { ReadOnlyRecordScreen } from "./components/read-only-record-screen";
+import { HistorySlotContext } from "./history-slot-context";
 import type { SiteRecordKind } from "./site-record-kind";
 import type { SiteRecordFormProps } from "./use-site-record-form";
 import { useSiteRecord } from "./use-site-records";
@@ -33,7 +35,9 @@ export function SiteRecordScreen<E extends SiteEntity>({
   Form,
   Details,
 }: SiteRecordScreenProps<E>): ReactNode {
-  const { record, location } = useSiteRecord(kind.entity, recordId);
+  // A form reads its record once, so a restore mounts it again. Its draft carries over.
+  const [reloadCount, setReloadCount] = useState(0);
+  const { record, location } = useSiteRecord(kind.entity, recordId, reloadCount);
   const project = useProject(record?.projectId ?? projectId);
   // A teammate's delete must not close a form that is already open.
   const [wasDeletedOnMount] = useState(record?.deleted);
@@ -42,10 +46,25 @@ export function SiteRecordScreen<E extends SiteEntity>({
   }
 
   const formProps = { kind, project, record, location };
-  if (project.role !== "unassigned") return <Form key={recordId || projectId} {...formProps} />;
+  if (project.role === "unassigned") {
+    return (
+      <ReadOnlyRecordScreen {...formProps}>
+        {record && <Details project={project} record={record} />}
+      </ReadOnlyRecordScreen>
+    );
+  }
+
+  const historyButton = record && (
+    <HistoryButton
+      entity={kind.entity}
+      recordId={record.id}
+      unit={project.depthUnit}
+      onRecordChanged={() => setReloadCount((count) => count + 1)}
+    />
+  );
   return (
-    <ReadOnlyRecordScreen {...formProps}>
-      {record && <Details project={project} record={record} />}
-    </ReadOnlyRecordScreen>
+    <HistorySlotContext value={historyButton}>
+      <Form key={`${recordId || projectId}:${reloadCount}`} {...formProps} />
+    </HistorySlotContext>
   );
 }

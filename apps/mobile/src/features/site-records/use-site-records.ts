@@ -22,15 +22,19 @@ export function useSiteRecords<E extends SiteEntity>(
   });
 }
 
-/** Returns the record, even if it is deleted, and its location. */
+/**
+ * Returns the record, even if it is deleted, and its location. A new `reloadCount` reads them in the
+ * same render, whereas a change notification arrives a render later.
+ */
 export function useSiteRecord<E extends SiteEntity>(
   entity: E,
   recordId: string,
+  reloadCount: number,
 ): { record: SiteRecord<E> | null; location: WaypointPosition | null } {
   const repository = useRepository(SiteRecordRepository);
   const waypointRepository = useRepository(WaypointRepository);
   return useLocalQuery({
-    queryKey: ["siteRecord", entity, recordId],
+    queryKey: ["siteRecord", entity, recordId, reloadCount],
     topics: [entity, "waypoint"],
     readData: () => ({
       record: repository.getRecord(entity, recordId),

@@ -1,6 +1,7 @@
 import { ScrollScreen } from "@rodbook/ui";
 import type { ReactNode } from "react";
 
+import { HistoryButton } from "../../history/components/history-button";
 import { RecordPhotos } from "../../photos/record-photos";
 import { SignOffSection } from "../../sign-offs/components/sign-off-section";
 import type { BoreWithProject } from "../use-bore-logs";
@@ -12,6 +13,9 @@ export function DetailsPanel({ boreLog, project }: BoreWithProject): ReactNode {
   return (
     <ScrollScreen>
       <BoreSummary boreLog={boreLog} project={project} />
+      {!isReadOnly && (
+        <HistoryButton entity="boreLog" recordId={boreLog.id} unit={project.depthUnit} />
+      )}
       {!isReadOnly && <AutomaticGpsSwitch boreLogId={boreLog.id} />}
       <RecordPhotos
         parent={{ projectId: project.id, parentType: "bore", parentId: boreLog.id }}

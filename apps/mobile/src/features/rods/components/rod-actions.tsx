@@ -3,6 +3,7 @@ import { Icon, type IconName } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { HistorySheet } from "../../history/components/history-sheet";
 import type { KeypadStore } from "../keypad-store";
 import { useRodRemoval } from "../use-rod-removal";
 import { DenseText } from "./dense-text";
@@ -48,7 +49,12 @@ export function RodActions({
 }: RodActionsProps): ReactNode {
   const { rod } = analyzedRod;
   const { deleteRod, pullBackToRod } = useRodRemoval(keypadStore);
-  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<"note" | "history" | null>(null);
+
+  function clearStaleSelection(): void {
+    if (keypadStore.getState().selection?.rodId === rod.id) keypadStore.clearSelection();
+  }
+
   return (
     <View className="flex-row gap-1">
       <RodAction
@@ -56,7 +62,7 @@ export function RodActions({
         label="Insert above"
         onPress={() => keypadStore.selectRod("insert", rod)}
       />
-      <RodAction icon="note-text-outline" label="Note" onPress={() => setIsNoteOpen(true)} />
+      <RodAction icon="note-text-outline" label="Note" onPress={() => setOpenSheet("note")} />
       <RodAction
         icon="trash-can-outline"
         label="Delete"
@@ -71,12 +77,23 @@ export function RodActions({
           onPress={() => pullBackToRod(rod)}
         />
       )}
-      {isNoteOpen && (
+      {openSheet === "note" && (
         <RodNoteSheet
           analyzedRod={analyzedRod}
           unit={unit}
           offsetReference={offsetReference}
-          onClose={() => setIsNoteOpen(false)}
+          onOpenHistory={() => setOpenSheet("history")}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === "history" && (
+        <HistorySheet
+          title={`Rod ${rod.number} history`}
+          entity="rod"
+          recordId={rod.id}
+          unit={unit}
+          onRecordChanged={clearStaleSelection}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </View>

@@ -23,6 +23,7 @@ interface RodNoteSheetProps {
   analyzedRod: AnalyzedRod;
   unit: DepthUnit;
   offsetReference: string;
+  onOpenHistory: () => void;
   onClose: () => void;
 }
 
@@ -30,6 +31,7 @@ export function RodNoteSheet({
   analyzedRod,
   unit,
   offsetReference,
+  onOpenHistory,
   onClose,
 }: RodNoteSheetProps): ReactNode {
   const { rod } = analyzedRod;
@@ -93,6 +95,7 @@ export function RodNoteSheet({
         label="Length of this rod"
         hint="Leave blank for a full rod."
       />
+      <Button label="History" icon="history" variant="card" onPress={onOpenHistory} />
     </Sheet>
   );
 }

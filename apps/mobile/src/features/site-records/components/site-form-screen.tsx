@@ -1,10 +1,11 @@
 import type { SiteEntity } from "@rodbook/client/site-records";
 import { Button, Message } from "@rodbook/ui";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 
 import { ErrorBanner } from "../../../forms/error-banner";
 import { FormScreen } from "../../../forms/form-screen";
+import { HistorySlotContext } from "../history-slot-context";
 import type { SiteRecordForm, SiteRecordFormProps } from "../use-site-record-form";
 import { useDeleteSiteRecord } from "../use-site-records";
 
@@ -16,7 +17,7 @@ interface SiteFormScreenProps<E extends SiteEntity, Values extends object, Outpu
   children: ReactNode;
 }
 
-/** The page around a site form's fields, with Delete for a stored record. */
+/** The page around a site form's fields, with History and Delete for a stored record. */
 export function SiteFormScreen<E extends SiteEntity, Values extends object, Output>({
   kind,
   record,
@@ -24,6 +25,7 @@ export function SiteFormScreen<E extends SiteEntity, Values extends object, Outp
   children,
 }: SiteFormScreenProps<E, Values, Output>): ReactNode {
   const deleteRecord = useDeleteSiteRecord(kind);
+  const historyButton = use(HistorySlotContext);
 
   function handleDelete(recordId: string): void {
     if (form.isFinished() || !deleteRecord(recordId)) return;
@@ -37,6 +39,7 @@ export function SiteFormScreen<E extends SiteEntity, Values extends object, Outp
         <Message tone="warning" text={`This ${kind.noun} was deleted. Saving brings it back.`} />
       )}
       {children}
+      {historyButton}
       {record && !record.deleted && (
         <Button
           label={`Delete ${kind.noun}`}

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useAccount } from "../../../state/account-context";
-import { describeRecord, findProjectName } from "../../records/describe-record";
+import { describeRecord, describeScope } from "../../records/describe-record";
 import { describeFailureReason } from "../describe-failed-change";
 
 interface FailedChangeCardProps {
@@ -17,15 +17,15 @@ interface FailedChangeCardProps {
 export function FailedChangeCard({ change, onRetry, onDiscard }: FailedChangeCardProps): ReactNode {
   const { store } = useAccount();
   const { title, route } = describeRecord(store, change);
-  const projectName = findProjectName(store, change);
+  const scope = describeScope(store, change);
   const isRejected = change.rejectionCode !== null;
   const isCorrectable =
     isRejected && change.rejectionCode !== "forbidden" && !change.payload.deleted;
   return (
     <>
       <View className="px-4 pt-3">
-        <Text variant="heading">{title}</Text>
-        {projectName ? <Text color="muted-foreground">{projectName}</Text> : null}
+        <Text variant="heading">{change.payload.deleted ? `Deleted: ${title}` : title}</Text>
+        {scope ? <Text color="muted-foreground">{scope}</Text> : null}
         <Text color={isRejected ? "destructive" : "warning"}>
           {describeFailureReason(store, change)}
         </Text>

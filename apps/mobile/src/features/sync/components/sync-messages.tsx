@@ -4,11 +4,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useSession, useSessionState } from "../../../state/app-context";
+import { LostWorkMessages } from "../../history/components/lost-work-messages";
 import { appendPendingCount, describeSyncProblem } from "../describe-sync-status";
 import { useSyncStatus } from "../use-sync-status";
 
-/** Says why changes are not reaching the server. Renders nothing while sync is healthy. */
-export function SyncMessages(): ReactNode {
+/** Says why changes are not reaching the server. */
+function SyncProblemMessages(): ReactNode {
   const session = useSession();
   const isWorkingOffline = useSessionState().status === "workingOffline";
   const status = useSyncStatus();
@@ -35,6 +36,16 @@ export function SyncMessages(): ReactNode {
           <Button variant="plain" label="Review" onPress={() => router.push("/failed-changes")} />
         </Message>
       )}
+    </>
+  );
+}
+
+/** Renders nothing while sync is healthy and has displaced none of this device's work. */
+export function SyncMessages(): ReactNode {
+  return (
+    <>
+      <SyncProblemMessages />
+      <LostWorkMessages />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { DeletedProjectsScreen as default } from "../../../../src/features/history/deleted-projects-screen";
