@@ -18,6 +18,7 @@ export const MAX_PUSH_ITEM_COUNT = 2_000;
 export const MAX_PUSH_BYTES = 10 * 1024 * 1024;
 export const MAX_PULL_RECORD_COUNT = 5_000;
 export const MAX_PULL_BYTES = 10 * 1024 * 1024;
+export const VERSION_PAGE_SIZE = 100;
 export const MAX_RECORD_BYTES = 128 * 1024;
 export const MAX_RECORD_NESTING_DEPTH = 16;
 export const MAX_ITEM_ID_LENGTH = 64;

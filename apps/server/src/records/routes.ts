@@ -1,4 +1,4 @@
-import { idSchema, recordVersionsResponseSchema } from "@rodbook/domain";
+import { idSchema, recordVersionsQuerySchema, recordVersionsResponseSchema } from "@rodbook/domain";
 import { z } from "zod";
 
 import { ApiError } from "../api-error";
@@ -14,16 +14,17 @@ export const registerRecordRoutes: RoutePlugin = async (server, { database }) =>
       schema: {
         summary: "List a record's versions, newest first",
         params: z.object({ id: idSchema }),
+        querystring: recordVersionsQuerySchema,
         response: { 200: recordVersionsResponseSchema, ...ERROR_RESPONSES },
       },
     },
-    async ({ user, params }) => {
-      const versions = await listRecordVersions(database, user, params.id);
+    async ({ user, params, query }) => {
+      const page = await listRecordVersions(database, user, params.id, query.offset);
       // A record that the server wrote has no versions.
-      if (versions.length === 0 && !(await findVisibleRecord(database, user, params.id))) {
+      if (page.versions.length === 0 && !(await findVisibleRecord(database, user, params.id))) {
         throw new ApiError(404, "not_found", `No record has the id ${params.id}`);
       }
-      return { versions };
+      return page;
     },
   );
 };

@@ -1,4 +1,4 @@
-import type { RecordVersion } from "@rodbook/domain";
+import { VERSION_PAGE_SIZE, type RecordVersion } from "@rodbook/domain";
 import { and, desc, eq } from "drizzle-orm";
 
 import type { SessionUser } from "../auth/sessions";
@@ -7,20 +7,26 @@ import { recordVersions, users } from "../database/schema";
 import { buildVisibilityFilter } from "./access";
 
 /**
- * Returns the versions that `user` may see, newest first. Each version has its own scope: a former
+ * Returns a page of the versions that `user` may see, newest first. Each has its own scope: a former
  * member's refused record has no row in `records`, and a file's private versions stay private.
  */
 export async function listRecordVersions(
   database: Database,
   user: SessionUser,
   recordId: string,
-): Promise<RecordVersion[]> {
+  offset: number,
+): Promise<{ versions: RecordVersion[]; hasMore: boolean }> {
   const { payload, receivedAt, status } = recordVersions;
   const rows = await database
     .select({ payload, userName: users.name, receivedAt, status })
     .from(recordVersions)
     .innerJoin(users, eq(users.id, recordVersions.userId))
     .where(and(eq(recordVersions.recordId, recordId), buildVisibilityFilter(recordVersions, user)))
-    .orderBy(desc(recordVersions.sequence));
-  return rows.map((row) => ({ ...row, receivedAt: row.receivedAt.toISOString() }));
+    .orderBy(desc(recordVersions.sequence))
+    .offset(offset)
+    .limit(VERSION_PAGE_SIZE + 1);
+  const versions = rows
+    .slice(0, VERSION_PAGE_SIZE)
+    .map((row) => ({ ...row, receivedAt: row.receivedAt.toISOString() }));
+  return { versions, hasMore: rows.length > versions.length };
 }

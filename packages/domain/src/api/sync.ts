@@ -73,4 +73,11 @@ export const recordVersionSchema = z.object({
 });
 export type RecordVersion = z.output<typeof recordVersionSchema>;
 
-export const recordVersionsResponseSchema = z.object({ versions: z.array(recordVersionSchema) });
+export const recordVersionsQuerySchema = z.object({
+  offset: z.coerce.number().int().min(0).default(0),
+});
+
+export const recordVersionsResponseSchema = z.object({
+  versions: z.array(recordVersionSchema),
+  hasMore: z.boolean(),
+});
