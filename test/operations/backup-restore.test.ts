@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
+import { createUser } from "@rodbook/server/accounts";
 import { assignProject } from "@rodbook/server/projects";
 
 import { createFullProject } from "../acceptance/create-full-project";
@@ -240,4 +241,20 @@ describe("a clone that the restore lost", () => {
     expect(await readMediaBytes("photo")).toEqual(source.photoBytes);
     expect(await readMediaBytes("fileItem")).toEqual(source.documentBytes);
   });
+});
+
+test("an account that the restore lost sends its rods once it is created again", async () => {
+  const database = openTestDatabase(server.databaseUrl);
+  const { companyId } = await createTestUser({}, database);
+  await createBackup();
+  const user = await createTestUser({ companyId }, database);
+  const device = await createSignedInDevice(server.url, user);
+  const { boreLogId } = createBoreFixture(device, { depthsIn: [10] });
+  await device.syncNow();
+  await restoreBackup();
+
+  await createUser(database, user);
+  await device.signIn(user);
+
+  expect(listDepthsIn(await createSignedInDevice(server.url, user), boreLogId)).toEqual([10]);
 });

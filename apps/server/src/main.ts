@@ -14,10 +14,10 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function startServer(): Promise<void> {
   const settings = parseInput(serverSettingsSchema, process.env);
-  await mkdir(settings.MEDIA_DIRECTORY, { recursive: true });
-  await new MediaStorage(settings.MEDIA_DIRECTORY).deleteStalePartialFiles();
   const database = openDatabase(settings.DATABASE_URL);
   await migrateDatabase(database);
+  await mkdir(settings.MEDIA_DIRECTORY, { recursive: true });
+  await new MediaStorage(settings.MEDIA_DIRECTORY).deleteStalePartialFiles();
 
   const server = await buildServer({
     database,

@@ -33,10 +33,7 @@ export interface AccountStore {
   generateId(): string;
 }
 
-export function openAccountStore(
-  services: ClientServices & { appVersion?: string },
-  userId: string,
-): AccountStore {
+export function openAccountStore(services: ClientServices, userId: string): AccountStore {
   const generateId = (): string => services.generateId();
   const database = new LocalDatabase(
     services.openDatabase(`account-${userId}.db`),

@@ -20,6 +20,7 @@ export interface NetworkMonitor {
 /** Everything that the client needs from its host. Each entry point supplies its own. */
 export interface ClientServices {
   apiUrl: string;
+  appVersion?: string;
   /**
    * Must gzip a string body whose request has `Content-Encoding: gzip`. React Native's
    * XMLHttpRequest does so natively, and on Android drops that header from a binary body.

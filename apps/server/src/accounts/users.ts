@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { idSchema, loginRequestSchema, MAX_NAME_LENGTH, nameSchema } from "@rodbook/domain";
 import { eq, or } from "drizzle-orm";
 import { z } from "zod";
@@ -60,11 +62,24 @@ export async function resolveUser(database: Database, reference: string): Promis
   return user;
 }
 
+/**
+ * Returns a name-based UUID (version 8). Phones store their data by user id, so an account that is
+ * created again after a restore from backup must get the id that it had.
+ */
+function deriveUserId(companyId: string, email: string): string {
+  const digest = createHash("sha256").update(`${companyId} ${email}`).digest("hex");
+  return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
+}
+
 export async function createUser(database: Database, newUser: NewUser): Promise<{ id: string }> {
   const { password, ...fields } = parseInput(newUserSchema, newUser);
   const [user] = await database
     .insert(users)
-    .values({ ...fields, passwordHash: await hashPassword(password) })
+    .values({
+      ...fields,
+      id: deriveUserId(fields.companyId, fields.email),
+      passwordHash: await hashPassword(password),
+    })
     .onConflictDoNothing()
     .returning({ id: users.id });
   if (user) return user;
