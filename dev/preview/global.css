@@ -18,3 +18,8 @@
 #root .dense {
   --text-scale: min(var(--font-scale), 1.3);
 }
+
+/* A phone draws no focus outline around a text field or a dialog. */
+#root :is(input, textarea, [role="dialog"]) {
+  outline: none;
+}

@@ -45,7 +45,7 @@ export function Input({
         aria-label={label}
         placeholderTextColor={placeholderColor}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`min-w-0 flex-1 px-3.5 py-3 font-body text-input text-foreground outline-none ${props.multiline ? "min-h-24" : ""}`}
+        className={`min-w-0 flex-1 px-3.5 py-3 font-body text-input text-foreground ${props.multiline ? "min-h-24" : ""}`}
       />
       {suffix ? (
         <Text color="muted-foreground" className="pr-3.5">

@@ -1,9 +1,9 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card } from "./card";
+import { useScrollBottomInset } from "./use-scroll-bottom-inset";
 
 interface ListScreenProps<Item> {
   items: readonly Item[];
@@ -20,7 +20,7 @@ export function ListScreen<Item extends { id: string }>({
   header,
   emptyState,
 }: ListScreenProps<Item>): ReactNode {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useScrollBottomInset();
   return (
     <LegendList
       data={items}
@@ -39,7 +39,7 @@ export function ListScreen<Item extends { id: string }>({
       }
       ListEmptyComponent={emptyState}
       style={{ flex: 1 }}
-      contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
+      contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
       contentInsetAdjustmentBehavior="automatic"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useScrollBottomInset } from "./use-scroll-bottom-inset";
 
 /** Leaves room between the focused field and the keyboard for the field's error. */
 const KEYBOARD_OFFSET = 72;
 
 /** A scrolling page that keeps the focused field above the keyboard. */
 export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useScrollBottomInset();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
@@ -16,7 +17,7 @@ export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
       keyboardDismissMode="interactive"
       contentInsetAdjustmentBehavior="automatic"
     >
-      <View className="gap-3 px-4 pt-1" style={{ paddingBottom: insets.bottom + 24 }}>
+      <View className="gap-3 px-4 pt-1" style={{ paddingBottom: bottomInset + 24 }}>
         {children}
       </View>
     </KeyboardAwareScrollView>

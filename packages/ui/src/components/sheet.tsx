@@ -17,40 +17,44 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Renders inside the portal, where the insets are the window's and not a tab's. */
+function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + 16;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + 16 }]}
+    >
+      <Animated.View entering={FadeInDown.duration(160)} style={styles.panel}>
+        <Modal.Content aria-label={title} className="shrink rounded-t-3xl bg-background">
+          <View className="flex-row items-center gap-2 pt-3 pr-2 pl-5">
+            <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" color="muted-foreground" onPress={onClose} />
+          </View>
+          <SheetBody paddingBottom={footer ? 0 : paddingBottom}>{children}</SheetBody>
+          {footer ? (
+            <View className="px-4 pt-3" style={{ paddingBottom }}>
+              {footer}
+            </View>
+          ) : null}
+        </Modal.Content>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
 /**
  * A bottom sheet that is open while it is mounted. `children` render through a portal, one update
  * late, so keep the state of a text input in a component inside the sheet.
  */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
-  const paddingBottom = insets.bottom + 16;
+export function Sheet(props: SheetProps): ReactNode {
   return (
-    <Modal isOpen onClose={onClose} className="size-full">
+    <Modal isOpen onClose={props.onClose} className="size-full">
       <Modal.Backdrop aria-hidden className="absolute inset-0 bg-black/60" />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + 16 }]}
-      >
-        <Animated.View entering={FadeInDown.duration(160)} style={styles.panel}>
-          <Modal.Content
-            aria-label={title}
-            className="shrink rounded-t-3xl bg-background outline-none"
-          >
-            <View className="flex-row items-center gap-2 pt-3 pr-2 pl-5">
-              <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" color="muted-foreground" onPress={onClose} />
-            </View>
-            <SheetBody paddingBottom={footer ? 0 : paddingBottom}>{children}</SheetBody>
-            {footer ? (
-              <View className="px-4 pt-3" style={{ paddingBottom }}>
-                {footer}
-              </View>
-            ) : null}
-          </Modal.Content>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <SheetPanel {...props} />
     </Modal>
   );
 }

@@ -1,8 +1,7 @@
 import type { DocumentFile } from "@rodbook/client/documents";
-import { Button, EmptyState, IconButton, Modal, Text } from "@rodbook/ui";
+import { Button, EmptyState, FullScreenContent, IconButton, Modal, Text } from "@rodbook/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getPreviewKind } from "../file-kinds";
 import type { FileActions } from "../use-file-actions";
@@ -16,15 +15,10 @@ export function FilePreview({
   file: DocumentFile;
   actions: FileActions;
 }): ReactNode {
-  const insets = useSafeAreaInsets();
   const Content = getPreviewKind(file) === "image" ? ImagePreview : TextPreview;
   return (
     <Modal isOpen onClose={actions.closeOverlay} className="size-full">
-      <Modal.Content
-        aria-label="File preview"
-        className="flex-1 bg-background outline-none"
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 16 }}
-      >
+      <FullScreenContent label="File preview">
         <View className="min-h-14 flex-row items-center gap-1 px-1">
           <IconButton icon="close" label="Close file" onPress={actions.closeOverlay} />
           <Text role="heading" variant="heading" isDense numberOfLines={2} className="flex-1">
@@ -56,7 +50,7 @@ export function FilePreview({
           className="mx-4 mt-3"
           onPress={() => actions.openInViewer(file)}
         />
-      </Modal.Content>
+      </FullScreenContent>
     </Modal>
   );
 }

@@ -1,7 +1,6 @@
-import { Button, IconButton, Modal, Text } from "@rodbook/ui";
+import { Button, FullScreenContent, IconButton, Modal, Text } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { DisplayedPhoto, PhotoEditor } from "../photo-editor";
 import { useDeletePhoto } from "../use-delete-photo";
@@ -25,7 +24,6 @@ export function PhotoViewer({
   isReadOnly,
   onSelect,
 }: PhotoViewerProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const deletePhoto = useDeletePhoto(editor);
   const [isEditingCaption, setIsEditingCaption] = useState(false);
   const photo = photos[index];
@@ -44,11 +42,7 @@ export function PhotoViewer({
         isKeyboardDismissable={!isEditingCaption}
         className="size-full"
       >
-        <Modal.Content
-          aria-label="Photo viewer"
-          className="flex-1 bg-background outline-none"
-          style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 16 }}
-        >
+        <FullScreenContent label="Photo viewer">
           <View className="h-14 flex-row items-center gap-1 px-1">
             <IconButton icon="close" label="Close photo" onPress={() => onSelect(null)} />
             <Text role="heading" aria-live="polite" variant="title" isDense className="flex-1">
@@ -79,7 +73,7 @@ export function PhotoViewer({
               onPress={() => setIsEditingCaption(true)}
             />
           )}
-        </Modal.Content>
+        </FullScreenContent>
       </Modal>
       {isEditingCaption && (
         <CaptionSheet
