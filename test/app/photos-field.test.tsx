@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createSignedInPhone, fillField, findControl, goBack, pressControls } from "../support/app";
 import { createBoreFixture } from "../support/bore-fixture";
 import { addPhoto, listMediaFileNames, listPhotoBytes } from "../support/photo-fixture";
+import { expireRefreshTokens, expireSessionTokens } from "../support/server";
 import { createUtilityFixture } from "../support/waypoint-fixture";
 
 let phone, parent, imagePicker;
@@ -151,6 +152,47 @@ test("keeps staged photos through a kill", async () => {
   await pressControls(/^Gas,/, "Save");
 
   expect(listPhotoBytes(phone, parent).map(String)).toEqual(["image 1", "image 2"]);
+});
+
+describe("when the session expires behind the camera", () => {
+  let finishCapture;
+
+  beforeEach(async () => {
+    const images = await imagePicker.createImages(1);
+    imagePicker.takePhoto.mockReturnValue(
+      new Promise((resolve) => {
+        finishCapture = () => resolve(images);
+      }),
+    );
+    await pressControls("Add utility", "Camera");
+    await expireSessionTokens(phone.store.userId);
+    await expireRefreshTokens(phone.store.userId);
+    phone.network.setOnline(true);
+    await phone.syncNow();
+    await findControl("Keep working offline");
+  });
+
+  async function reopenForm() {
+    await pressControls("Keep working offline", /^Maple Street/, "Add utility");
+    await findControl("Camera");
+  }
+
+  test("the draft keeps the photo", async () => {
+    finishCapture();
+    await waitFor(async () => expect(await listMediaFileNames(phone)).toHaveLength(1));
+
+    await reopenForm();
+
+    expect(await findControl("Photo 1, Not saved yet")).toBeOnTheScreen();
+  });
+
+  test("a late photo reaches the reopened form", async () => {
+    await reopenForm();
+
+    finishCapture();
+
+    expect(await findControl("Photo 1, Not saved yet")).toBeOnTheScreen();
+  });
 });
 
 describe("after a kill behind the camera", () => {

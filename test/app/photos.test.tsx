@@ -234,6 +234,23 @@ describe("the viewer", () => {
     expect(listPhotoBytes(phone, parent)).toEqual([photos[1].bytes]);
   });
 
+  test("deletes one photo on a double tap", async () => {
+    jest.spyOn(phone.platformServices, "getDeviceTimeMs").mockReturnValue(Date.now());
+
+    await pressControls("Delete photo", "Delete photo");
+
+    expect(listPhotoBytes(phone, parent)).toEqual([photos[1].bytes]);
+  });
+
+  test("discards a restored caption", async () => {
+    await pressControls("Add caption");
+    await fillField("Caption", "Gas main");
+
+    await pressControls("Close", "Add caption", "Discard changes", "Add caption");
+
+    expect(await findControl("Caption")).toHaveDisplayValue("");
+  });
+
   test("brings a deleted photo back with Undo", async () => {
     await pressControls("Delete photo", "Undo");
 

@@ -36,7 +36,8 @@ export async function runRecoverableCapture<Result>(
   return openPicker().finally(() => drafts.deleteValue(OPEN_CAPTURE_KEY));
 }
 
-function deliverPhoto(store: AccountStore, target: CaptureTarget, photo: StagedPhoto): void {
+/** Adds `photo` to a stored record, or holds it for `claimRecoveredPhotos`. */
+export function deliverPhoto(store: AccountStore, target: CaptureTarget, photo: StagedPhoto): void {
   if ("parent" in target) {
     new PhotoRepository(store).addPhoto(target.parent, photo);
   } else {

@@ -1,12 +1,12 @@
 import { PhotoRepository } from "@rodbook/client/photos";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 
 import type { FormFieldProps } from "../../forms/form-field-props";
 import { useAccount, useRepository } from "../../state/account-context";
 import { useLocalWrite } from "../../state/use-local-write";
 import { PhotoGrid } from "./components/photo-grid";
-import { claimRecoveredPhotos } from "./interrupted-capture";
+import { claimRecoveredPhotos, deliverPhoto } from "./interrupted-capture";
 import type { PhotoEditor } from "./photo-editor";
 import { applyPhotoDraft, type PhotosFieldValue } from "./photos-field-value";
 import { useCaptureRecovery } from "./use-capture-recovery";
@@ -44,12 +44,16 @@ export function PhotosField<Values extends FieldValues, Output>({
   // Captures and Undo finish after the render that started them, or after the form has closed.
   const latestValueRef = useRef<PhotosFieldValue>(value);
   const isMountedRef = useRef(false);
+  const isDraftKeptRef = useRef(false);
   useEffect(() => {
     isMountedRef.current = true;
     return () => {
       isMountedRef.current = false;
+      // An expired session unmounts the form with neither a save nor a discard.
+      isDraftKeptRef.current =
+        latestValueRef.current.isCapturing && store.drafts.getValue(draftKey) !== null;
     };
-  }, []);
+  }, [store, draftKey]);
 
   function updateValue(getChanges: (current: PhotosFieldValue) => Partial<PhotosFieldValue>): void {
     latestValueRef.current = { ...latestValueRef.current, ...getChanges(latestValueRef.current) };
@@ -67,6 +71,7 @@ export function PhotosField<Values extends FieldValues, Output>({
     addPhoto: (photo) => {
       if (isMountedRef.current)
         updateValue(({ stagedPhotos }) => ({ stagedPhotos: [...stagedPhotos, photo] }));
+      else if (isDraftKeptRef.current) deliverPhoto(store, { draftKey }, photo);
       else void store.media.deleteUnreferencedFiles([photo.id]);
     },
     setCaption: (photoId, caption) =>
@@ -89,8 +94,22 @@ export function PhotosField<Values extends FieldValues, Output>({
     onCapturingChange: (isCapturing) => updateValue(() => ({ isCapturing })),
   };
 
-  useCaptureRecovery(() => {
+  function claimPhotos(): void {
     runWrite(() => claimRecoveredPhotos(store, draftKey, editor.addPhoto));
+  }
+
+  // A capture that an earlier mount started can finish after the form has opened again.
+  const handleDraftsChange = useEffectEvent(claimPhotos);
+  useEffect(
+    () =>
+      store.database.changes.subscribe((topics) => {
+        if (topics.has("drafts")) handleDraftsChange();
+      }),
+    [store],
+  );
+
+  useCaptureRecovery(() => {
+    claimPhotos();
     // A draft that was stored behind the camera still has the flag set.
     if (latestValueRef.current.isCapturing) updateValue(() => ({ isCapturing: false }));
   });

@@ -1,14 +1,21 @@
 import { MAX_PHOTOS_PER_RECORD } from "@rodbook/domain";
 import { useShowToast } from "@rodbook/ui";
+import { useRef } from "react";
 
+import { useServices } from "../../state/app-context";
 import { useUndoableWrite } from "../../state/use-local-write";
 import { PHOTO_LIMIT_MESSAGE } from "./describe-photos";
 import type { PhotoEditor } from "./photo-editor";
+
+/** The second press of a double tap would delete the photo that replaces the deleted one. */
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** Returns a function that deletes a photo, offers Undo, and returns its success. */
 export function useDeletePhoto(editor: PhotoEditor): (photoId: string) => boolean {
   const runUndoableWrite = useUndoableWrite();
   const showToast = useShowToast();
+  const services = useServices();
+  const lastDeleteTimeMsRef = useRef(0);
 
   function restorePhoto(photoId: string, maxPhotoCount: number): void {
     if (editor.countPhotos() >= maxPhotoCount) {
@@ -19,6 +26,10 @@ export function useDeletePhoto(editor: PhotoEditor): (photoId: string) => boolea
   }
 
   return function deletePhoto(photoId) {
+    const timeMs = services.getDeviceTimeMs();
+    if (Math.abs(timeMs - lastDeleteTimeMsRef.current) < DOUBLE_TAP_INTERVAL_MS) return false;
+    lastDeleteTimeMsRef.current = timeMs;
+
     // Two phones can together exceed the limit; Undo may return to that count.
     const maxPhotoCount = Math.max(MAX_PHOTOS_PER_RECORD, editor.countPhotos());
     return runUndoableWrite({

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { z } from "zod";
 
 import { notesFieldSchema } from "../../../forms/field-schemas";
+import { RestoredDraftMessage } from "../../../forms/restored-draft-message";
 import { TextField } from "../../../forms/text-field";
 import { useDraftForm } from "../../../forms/use-draft-form";
 import type { DisplayedPhoto, PhotoEditor } from "../photo-editor";
@@ -32,6 +33,7 @@ export function CaptionSheet({ title, photo, editor, onClose }: CaptionSheetProp
 
   return (
     <Sheet title={title} onClose={onClose}>
+      <RestoredDraftMessage form={form} onDiscarded={onClose} />
       <TextField control={form.control} name="caption" label="Caption" multiline />
       <Button label="Save caption" onPress={handleSave} />
     </Sheet>

@@ -11,7 +11,7 @@ export function PhotoImage({
   contentFit: "cover" | "contain";
 }): ReactNode {
   // A disk cache would keep a second copy, outside the user's media directory.
-  // A contained image can be zoomed, so it keeps its full resolution.
+  // A contained image can be zoomed, so it keeps its resolution of at most MAX_PHOTO_EDGE_PX.
   return (
     <Image
       source={{ uri }}
