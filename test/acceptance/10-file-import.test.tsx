@@ -71,6 +71,9 @@ test("files shared to the running app appear once each", async () => {
     await urlDelivery;
   });
 
+  await screen.findByText("2 files added to Inbox");
+  expect(screen.getByText("Start your first job")).toBeOnTheScreen();
+  await pressControls(/^Documents tab/, "Inbox, 2 files");
   expect(await findControl(/^points\.csv, 1 KB/)).toBeOnTheScreen();
   await expectMirroredFiles(PLAN, POINTS);
 });

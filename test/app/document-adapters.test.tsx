@@ -1,6 +1,7 @@
 import { redirectSystemPath } from "@rodbook/mobile/app/+native-intent";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
 import {
   createNativeDocumentServices,
@@ -120,15 +121,61 @@ describe("shareReceiver", () => {
     expect(await readShare()).toMatchObject({ files: [{ name: "permit.pdf" }] });
   });
 
-  test("gives new content from the same sender a new idempotency key", async () => {
+  test("keeps an earlier share that was never cleared", async () => {
     storeSharedFiles(PLAN);
-    const [firstFile] = (await readShare()).files;
-    storeSharedFiles({ ...PLAN, text: "%PDF revised" });
+    await readShare();
 
-    const [secondFile] = (await readShare()).files;
+    storeSharedFiles({ ...PLAN, name: "permit.pdf" });
 
-    expect(secondFile.idempotencyKey).not.toBe(firstFile.idempotencyKey);
+    expect(await readShare()).toMatchObject({
+      files: [{ name: "plan.pdf" }, { name: "permit.pdf" }],
+    });
   });
+
+  test("gives a share found at launch no delivery id", async () => {
+    storeSharedFiles(PLAN);
+
+    expect(await readShare()).toMatchObject({ files: [{ deliveryId: null }] });
+  });
+
+  test("gives a share to the running app a delivery id", async () => {
+    storeSharedFiles(PLAN);
+    await emitUrl(SHARE_URL);
+
+    expect(await readShare()).toMatchObject({ files: [{ deliveryId: expect.any(String) }] });
+  });
+
+  if (Platform.OS === "android") {
+    const { getResolvedSharedPayloadsAsync } = mockSharingModule;
+    const PROVIDED_PLAN = { uri: "content://mail/attachments/plan.pdf", name: "plan.pdf" };
+
+    test("does not copy an oversized file", async () => {
+      storeSharedFiles({ ...PLAN, text: new Uint8Array(52_428_801) });
+
+      expect(await readShare()).toMatchObject({ files: [{ sizeBytes: 52_428_801 }] });
+      expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+    });
+
+    test("uses the provider's URI if the batch cannot be resolved", async () => {
+      storeSharedFiles(PLAN);
+      getResolvedSharedPayloadsAsync.mockRejectedValueOnce(new Error("Query failed"));
+
+      expect(await readShare()).toMatchObject({ files: [PROVIDED_PLAN] });
+    });
+
+    test("uses the provider's URI if the cache copy failed", async () => {
+      storeSharedFiles(PLAN);
+      getResolvedSharedPayloadsAsync.mockResolvedValueOnce([
+        {
+          value: PROVIDED_PLAN.uri,
+          contentUri: "file:/missing/plan.pdf",
+          originalName: "plan.pdf",
+        },
+      ]);
+
+      expect(await readShare()).toMatchObject({ files: [PROVIDED_PLAN] });
+    });
+  }
 });
 
 describe("mirror storage", () => {
@@ -164,3 +211,10 @@ test.each(["/s/expo-sharing_a1B2c3D4", "rodbook://s/a1B2", "https://rodbook.test
     expect(redirectSystemPath({ path })).toBe(path);
   },
 );
+
+test.each([
+  [true, "/documents/inbox"],
+  [false, null],
+])("with initial %s, redirects a share to %s", (initial, expectedPath) => {
+  expect(redirectSystemPath({ path: SHARE_URL, initial })).toBe(expectedPath);
+});

@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { WaitingShareMessage } from "@rodbook/mobile/src/features/documents/components/waiting-share-message";
+import { AppProvider } from "@rodbook/mobile/src/state/app-context";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { createSignedInPhone, fillField, findControl, goBack, pressControls } from "../support/app";
@@ -10,7 +12,12 @@ import {
   listFileNames,
   listFolderNames,
 } from "../support/document-fixture";
-import { getTestServerUrl } from "../support/server";
+import {
+  assignTestProject,
+  createTestUser,
+  getTestServerUrl,
+  unassignTestProject,
+} from "../support/server";
 import { createSignedInDevice } from "../support/test-device";
 
 let phone;
@@ -27,6 +34,12 @@ beforeEach(async () => {
 async function openInboxWithFile(name, content = name) {
   await addDocument(phone, name, INBOX, content);
   await phone.openApp("/documents/inbox");
+}
+
+async function returnToForeground() {
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
+  });
 }
 
 describe("folders", () => {
@@ -109,6 +122,16 @@ describe("files", () => {
     await pressControls("Save name");
 
     expect(await findControl("Options for permit.pdf")).toBeOnTheScreen();
+  });
+
+  test("marks a restored name as unsaved", async () => {
+    await openInboxWithFile("plan.pdf");
+    await pressControls("Options for plan.pdf", "Rename");
+    await fillField("Name", "permit");
+
+    await pressControls("Close", "Options for plan.pdf", "Rename");
+
+    expect(await screen.findByText("These changes are not saved yet.")).toBeOnTheScreen();
   });
 
   test("moves a file", async () => {
@@ -201,15 +224,74 @@ describe("imports", () => {
     expect(await screen.findByText("No file came through")).toBeOnTheScreen();
   });
 
-  test("says when a share was already imported", async () => {
-    const file = { ...createIncomingFile(phone, "plan.pdf"), idempotencyKey: "share-1" };
-    services.shareReceiver.deliverShare([file]);
-    await phone.openApp();
-    await screen.findByText("plan.pdf added to Inbox");
+  describe("a share that is redelivered at launch", () => {
+    let file;
 
-    services.shareReceiver.deliverShare([file]);
+    async function redeliverShare() {
+      services.shareReceiver.deliverShare([{ ...file, deliveryId: null }]);
+      await screen.findByText(/^That share was already added on this phone/);
+    }
 
-    expect(await screen.findByText("Already in Documents")).toBeOnTheScreen();
+    beforeEach(async () => {
+      file = createIncomingFile(phone, "plan.pdf");
+      services.shareReceiver.deliverShare([file]);
+      await phone.openApp("/documents/inbox");
+      await screen.findByText("plan.pdf added to Inbox");
+    });
+
+    test("does not restore a deleted file", async () => {
+      await pressControls("Options for plan.pdf", "Delete");
+
+      await redeliverShare();
+
+      expect(listFileNames(phone)).toEqual([]);
+    });
+
+    test("is not imported for the next user", async () => {
+      await act(() => phone.session.signOut());
+      phone.network.setOnline(true);
+      await phone.signIn(await createTestUser());
+      await phone.relaunchApp();
+
+      await redeliverShare();
+
+      expect(listFileNames(phone)).toEqual([]);
+    });
+  });
+
+  describe("a share that could not be read", () => {
+    beforeEach(async () => {
+      jest.spyOn(phone.services.fileStore, "copyFile").mockRejectedValueOnce(new Error("EIO"));
+      services.shareReceiver.deliverShare([createIncomingFile(phone, "plan.pdf")]);
+      await phone.openApp("/documents/inbox");
+    });
+
+    test("is imported by Try again", async () => {
+      await pressControls("Try again");
+
+      expect(await findControl("Options for plan.pdf")).toBeOnTheScreen();
+    });
+
+    test("is cleared by Don't add", async () => {
+      await pressControls("Don't add");
+
+      expect(await services.shareReceiver.readShare()).toBeNull();
+    });
+  });
+
+  test("counts the waiting shared files with no account", async () => {
+    await phone.session.signOut();
+    services.shareReceiver.deliverShare([createIncomingFile(phone, "plan.pdf")]);
+    render(
+      <AppProvider services={services} session={phone.session}>
+        <WaitingShareMessage />
+      </AppProvider>,
+    );
+    await screen.findByText(/^A shared file is waiting/);
+
+    services.shareReceiver.deliverShare([createIncomingFile(phone, "permit.pdf")]);
+
+    expect(await screen.findByText(/^2 shared files are waiting/)).toBeOnTheScreen();
   });
 
   test("imports a share that a full disk refused when the user returns", async () => {
@@ -219,12 +301,39 @@ describe("imports", () => {
     await screen.findByText(/^plan\.pdf wasn't added\. This phone is out of storage/);
 
     phone.isDiskFull = false;
-    await act(async () => {
-      for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
-    });
+    await returnToForeground();
 
     expect(await findControl("Options for plan.pdf")).toBeOnTheScreen();
     expect(screen.queryByText("1 file not added")).toBeNull();
+  });
+});
+
+describe("a copy that was deleted in the file browser", () => {
+  const COPY_PATH = "Phone/Jobsite Files/Inbox/plan.pdf";
+  const expectCopy = () =>
+    waitFor(() => expect(services.mirrorStorage.listPaths()).toContain(COPY_PATH));
+
+  beforeEach(async () => {
+    await openInboxWithFile("plan.pdf");
+    await expectCopy();
+    services.mirrorStorage.deletePath(COPY_PATH);
+  });
+
+  test("is restored on a return to Documents from another app", async () => {
+    await returnToForeground();
+
+    await expectCopy();
+  });
+
+  test("is not looked for until Documents has focus", async () => {
+    await pressControls(/^Settings tab/);
+    const openRoot = jest.spyOn(services.mirrorStorage, "openRoot");
+    await returnToForeground();
+    expect(openRoot).not.toHaveBeenCalled();
+
+    await pressControls(/^Documents tab/);
+
+    await expectCopy();
   });
 });
 
@@ -271,6 +380,25 @@ describe("project files", () => {
     await pressControls("Add file", "Attach from Documents", /^plan\.pdf/, "Attach 1");
 
     expect(await findControl("Files, 1")).toBeOnTheScreen();
+  });
+
+  test("an unassigned member's own file offers no changes and says why", async () => {
+    phone.network.setOnline(true);
+    await phone.syncNow();
+    const member = await createTestUser({ companyId: user.companyId });
+    await assignTestProject(projectId, member.id);
+    const { phone: memberPhone } = await createSignedInPhone(member);
+    await memberPhone.syncNow();
+    await addDocument(memberPhone, "plan.pdf", { projectId });
+    await memberPhone.syncWithMedia();
+    await unassignTestProject(projectId, member.id);
+    await memberPhone.syncNow();
+    await memberPhone.openApp("/documents");
+
+    await pressControls("Maple, 1 file", "Options for plan.pdf");
+
+    await screen.findByText(/^You are no longer assigned to this file's project/);
+    expect(screen.queryAllByLabelText(/^(Rename|Move|Delete)$/)).toEqual([]);
   });
 
   test("a file that has not downloaded says so and does not open", async () => {

@@ -46,6 +46,15 @@ beforeEach(async () => {
 describe("with a mirrored file", () => {
   beforeEach(() => mirror.updateCopies());
 
+  test("verification yields to the event loop", async () => {
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 0);
+
+    await mirror.verifyCopies();
+
+    expect(onTimeout).toHaveBeenCalled();
+  });
+
   test("an unchanged mirror costs no writes, also after a restart", async () => {
     const { writeCount } = storage;
     await phone.restart();

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { importFiles, INBOX_ID } from "@rodbook/client/documents";
+import { importFiles, INBOX_ID, ShareReceipts } from "@rodbook/client/documents";
 
 import {
   addDocument,
@@ -74,14 +74,31 @@ describe("import", () => {
     expect(listFileNames(phone)).toEqual(["plan.pdf"]);
   });
 
-  test("imports a share once if it is delivered again after a kill", async () => {
-    const file = { ...createIncomingFile(phone, "plan.pdf"), idempotencyKey: "share-1" };
+  test("refuses an empty copy of a file that has content", async () => {
+    const file = { ...createIncomingFile(phone, "plan.pdf", ""), sizeBytes: 100 };
+
     await importFiles(phone.store, [file], INBOX);
+
+    expect(listFileNames(phone)).toEqual([]);
+  });
+});
+
+describe("share receipts", () => {
+  const file = { sourceUri: "content://mail/1", sizeBytes: 4, deliveryId: "first" };
+  const getReceipts = () => new ShareReceipts(phone.session.getDevicePreferences());
+
+  test.each([
+    ["a retry of the same delivery", {}, true],
+    ["a redelivery at launch", { deliveryId: null }, true],
+    ["a redelivery whose grant has ended", { deliveryId: null, sizeBytes: null }, true],
+    ["new content under the same URI", { deliveryId: null, sizeBytes: 5 }, false],
+    ["another URI", { sourceUri: "content://mail/2" }, false],
+    ["a new share to the running app", { deliveryId: "second" }, false],
+  ])("classifies %s", async (_caseName, changes, hasReceipt) => {
+    getReceipts().addReceipt(file);
     await phone.restart();
 
-    await importFiles(phone.store, [file], INBOX);
-
-    expect(listFileNames(phone)).toEqual(["plan.pdf"]);
+    expect(getReceipts().hasReceipt({ ...file, ...changes })).toBe(hasReceipt);
   });
 });
 

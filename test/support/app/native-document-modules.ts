@@ -6,6 +6,7 @@ import { Linking, NativeModules, Platform } from "react-native";
 export const SHARE_URL = "rodbook://expo-sharing";
 export const PICKED_DIRECTORY_URI =
   "content://com.android.externalstorage.documents/tree/primary%3AWork";
+const PROVIDER_URI = "content://mail/attachments";
 
 let sharedItems = [];
 const urlListeners = new Set();
@@ -66,6 +67,8 @@ beforeEach(() => {
   const pickedDirectory = new Directory(PICKED_DIRECTORY_URI);
   if (pickedDirectory.exists) pickedDirectory.delete();
   pickedDirectory.createDirectory("Other");
+  const providerDirectory = new Directory(PROVIDER_URI);
+  if (providerDirectory.exists) providerDirectory.delete();
 
   Directory.pickDirectoryAsync = jest.fn(async () => pickedDirectory);
   setLaunchUrl(null);
@@ -80,11 +83,13 @@ export function storeSharedFiles(...files) {
   sharedItems = files.map(({ name, mimeType, text }) => {
     const file = Paths.cache.createDirectory(randomUUID()).createFile(name, mimeType);
     file.write(text);
+    if (Platform.OS === "android")
+      new Directory(PROVIDER_URI).createFile(name, mimeType).write(text);
     const payload =
       Platform.OS === "ios"
         ? { value: file.uri, shareType: "file", mimeType }
         : {
-            value: `content://mail/${name}`,
+            value: `${PROVIDER_URI}/${encodeURIComponent(name)}`,
             shareType: mimeType.startsWith("text/") ? "text" : "file",
             mimeType,
           };

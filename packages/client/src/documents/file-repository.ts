@@ -1,7 +1,6 @@
 import { buildRemoteKey, type FileItem } from "@rodbook/domain";
 
 import type { MediaFile, StagedFile } from "../media/media-store";
-import type { UploadState } from "../media/media-table";
 import { Repository } from "../records/repository";
 import { ID_LIST, type SqlValue } from "../storage/sql-connection";
 import { toRecordName } from "./file-names";
@@ -62,6 +61,11 @@ export class FileRepository extends Repository {
 
   searchFiles(query: string): FileWithPath[] {
     return sortByName(filterByName(this.listOwnFiles(), query));
+  }
+
+  /** Returns whether `file` is in a project from which the user was unassigned. */
+  isReadOnly({ projectId }: FileItem): boolean {
+    return projectId !== null && this.store.records.isUnassigned(projectId);
   }
 
   /** Creates the record of `stagedFile`, queues its upload, and returns the record. */
@@ -147,15 +151,22 @@ export class FileRepository extends Repository {
 
   /** Reads one aggregated row and builds no URIs: per-file costs dominate a large listing. */
   private selectFiles(condition: string, parameters: SqlValue[]): DocumentFile[] {
-    const [{ pairsJson }] = this.store.database.selectRows<{ pairsJson: string | null }>(
-      `SELECT group_concat('[' || payload || ',' || json_quote(upload_state) || ']') AS pairsJson
+    const [{ filesJson, statesJson }] = this.store.database.selectRows<{
+      filesJson: string;
+      statesJson: string;
+    }>(
+      `SELECT '[' || coalesce(group_concat(payload), '') || ']' AS filesJson,
+         json_group_array(coalesce(upload_state, 'absent')) AS statesJson
        FROM records LEFT JOIN media ON record_id = id
        WHERE entity = 'fileItem' AND deleted = 0 AND ${condition}`,
       parameters,
     );
-    const pairs: [FileItem, UploadState | null][] = JSON.parse(`[${pairsJson ?? ""}]`);
-    return pairs.map(([file, state]) =>
-      Object.assign(file, { projectId: file.projectId ?? null, state: state ?? "absent" } as const),
-    );
+    const files: DocumentFile[] = JSON.parse(filesJson);
+    const states: DocumentFile["state"][] = JSON.parse(statesJson);
+    files.forEach((file, index) => {
+      file.projectId ??= null;
+      file.state = states[index];
+    });
+    return files;
   }
 }

@@ -6,9 +6,6 @@ import { toRecordName } from "./file-names";
 import { FileRepository, type FileDestination } from "./file-repository";
 import { resolveFileType } from "./file-types";
 
-const RECEIPTS_KEY = "importReceipts";
-const MAX_RECEIPT_COUNT = 200;
-
 /** A file outside the app's storage. */
 export interface IncomingFile {
   uri: string;
@@ -16,8 +13,6 @@ export interface IncomingFile {
   mimeType: string | null;
   /** Null if the source does not report it. */
   sizeBytes: number | null;
-  /** Equal for each delivery of a file that the system can deliver again after a kill. */
-  idempotencyKey?: string;
 }
 
 export interface ImportProgress {
@@ -32,47 +27,30 @@ export interface ImportFailure {
 }
 
 export interface ImportResult {
-  /** The stored names. A file that an earlier delivery already imported is in neither list. */
+  /** The stored names. */
   importedNames: string[];
   failures: ImportFailure[];
 }
 
-interface ImportReceipt {
-  idempotencyKey: string;
-  fileId: string;
-}
-
-function listReceipts(store: AccountStore): ImportReceipt[] {
-  return store.preferences.getValue<ImportReceipt[]>(RECEIPTS_KEY) ?? [];
-}
-
-function isImported(store: AccountStore, file: IncomingFile): boolean {
-  return listReceipts(store).some(
-    ({ idempotencyKey, fileId }) =>
-      idempotencyKey === file.idempotencyKey && store.records.getLiveRecord("fileItem", fileId),
-  );
-}
-
-function addReceipt(store: AccountStore, receipt: ImportReceipt): void {
-  store.preferences.setValue(
-    RECEIPTS_KEY,
-    [...listReceipts(store), receipt].slice(-MAX_RECEIPT_COUNT),
-  );
+interface ImportListeners<File> {
+  onProgress?: (progress: ImportProgress) => void;
+  /** Called once the record of `file` is committed. */
+  onImported?: (file: File) => void;
 }
 
 async function importFile(
   store: AccountStore,
-  { uri, name, mimeType, sizeBytes, idempotencyKey }: IncomingFile,
+  { uri, name, mimeType, sizeBytes }: IncomingFile,
   destination: FileDestination,
 ): Promise<string> {
   if (sizeBytes !== null && sizeBytes > MAX_MEDIA_BYTES) throw new MediaTooLargeError(sizeBytes);
   const stagedFile = await store.media.stageCopiedFile(uri);
   try {
-    return store.database.runInTransaction(() => {
-      if (idempotencyKey) addReceipt(store, { idempotencyKey, fileId: stagedFile.id });
-      const fields = resolveFileType(name, mimeType);
-      return new FileRepository(store).addFile(stagedFile, fields, destination).name;
-    });
+    // expo-file-system copies zero bytes, with no error, from an Android provider that uses a pipe.
+    if (sizeBytes && stagedFile.sizeBytes === 0)
+      throw new Error(`Expected ${sizeBytes} bytes from ${uri}, copied 0`);
+    const fields = resolveFileType(name, mimeType);
+    return new FileRepository(store).addFile(stagedFile, fields, destination).name;
   } catch (error) {
     await store.media.deleteUnreferencedFiles([stagedFile.id]);
     throw error;
@@ -80,19 +58,19 @@ async function importFile(
 }
 
 /** Copies `files` into the user's documents, one at a time. One failure does not stop the rest. */
-export async function importFiles(
+export async function importFiles<File extends IncomingFile>(
   store: AccountStore,
-  files: readonly IncomingFile[],
+  files: readonly File[],
   destination: FileDestination,
-  onProgress?: (progress: ImportProgress) => void,
+  { onProgress, onImported }: ImportListeners<File> = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { importedNames: [], failures: [] };
   for (const [fileIndex, file] of files.entries()) {
     const fileName = toRecordName(file.name);
     onProgress?.({ fileName, fileIndex, fileCount: files.length });
     try {
-      if (isImported(store, file)) continue;
       result.importedNames.push(await importFile(store, file, destination));
+      onImported?.(file);
     } catch (error) {
       result.failures.push({ fileName, error });
     }

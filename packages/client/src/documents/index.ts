@@ -8,3 +8,4 @@ export * from "./mirror/document-mirror";
 export { MIRROR_DIRECTORY_NAME } from "./mirror/mirror-plan";
 export type * from "./mirror/mirror-storage";
 export { SerialTaskRunner } from "./serial-task";
+export * from "./share-receipts";

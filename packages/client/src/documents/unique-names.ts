@@ -52,7 +52,8 @@ export function findUniqueName(
 }
 
 function compareText(left: string, right: string): number {
-  return left < right ? -1 : Number(left > right);
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
 }
 
 /** Sorts `Sheet 2` before `Sheet 10`. It avoids `localeCompare`, a platform call on Hermes. */

@@ -26,6 +26,7 @@ import { ROOT_TITLE } from "./describe-documents";
 import { useFolderFiles, useFolderPath, useFolders } from "./use-documents";
 import { useFileActions } from "./use-file-actions";
 import { useFileImport } from "./use-file-import";
+import { useMirrorVerification } from "./use-mirror-verification";
 import { useOpenFolder } from "./use-open-folder";
 
 /** A `folderId` of null is the top level, whose added files go to Inbox. */
@@ -43,6 +44,7 @@ export function FolderScreen({ folderId }: { folderId: string | null }): ReactNo
   const fileActions = useFileActions(files);
   const fileImport = useFileImport({ folderId: folderId ?? INBOX_ID }, folderName ?? "Inbox");
   const openFolder = useOpenFolder();
+  useMirrorVerification();
 
   const isTopLevel = folderId === null;
   if (!isTopLevel && !folderName) return <MissingRecordScreen noun="folder" />;

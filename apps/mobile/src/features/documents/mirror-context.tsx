@@ -13,10 +13,10 @@ export function MirrorProvider({ children }: { children: ReactNode }): ReactNode
   const [mirror] = useState(() => new DocumentMirror(session, mirrorStorage, fileStore));
 
   useEffect(() => {
-    void mirror.verifyCopies();
-    return session.changes.subscribe(() => void mirror.verifyCopies());
+    void mirror.updateCopies();
+    return session.changes.subscribe(() => void mirror.updateCopies());
   }, [mirror, session]);
-  useForegroundEffect(() => void mirror.verifyCopies());
+  useForegroundEffect(() => mirror.markStale());
 
   return <MirrorContext value={mirror}>{children}</MirrorContext>;
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
+import { ReadOnlyMessage } from "../projects/components/read-only-message";
 import { useProject } from "../projects/use-projects";
 import { AddProjectFileSheet } from "./components/add-project-file-sheet";
 import { FileOverlay } from "./components/file-overlay";
@@ -31,6 +32,7 @@ export function ProjectFilesScreen({ projectId }: { projectId: string }): ReactN
       <ListScreen
         items={files}
         renderItem={(file) => <FileRow file={file} actions={fileActions} />}
+        header={!isWritable && <ReadOnlyMessage project={project} />}
         emptyState={
           <EmptyState
             icon="file-document-outline"

@@ -19,7 +19,10 @@ export interface FileImport {
   progress: ImportProgress | null;
   /** The last result, if it has failures that the user has not dismissed. */
   failedResult: ImportResult | null;
-  addFiles(files: readonly IncomingFile[]): Promise<ImportResult>;
+  addFiles<File extends IncomingFile>(
+    files: readonly File[],
+    onImported?: (file: File) => void,
+  ): Promise<ImportResult>;
   /** Shows the document picker, and adds the picked files. */
   pickFiles(): void;
   dismissFailures(): void;
@@ -33,16 +36,20 @@ export function useFileImport(destination: FileDestination, destinationName: str
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [failedResult, setFailedResult] = useState<ImportResult | null>(null);
 
-  async function addFiles(files: readonly IncomingFile[]): Promise<ImportResult> {
+  async function addFiles<File extends IncomingFile>(
+    files: readonly File[],
+    onImported?: (file: File) => void,
+  ): Promise<ImportResult> {
     setFailedResult(null);
-    const result = await importFiles(store, files, destination, setProgress);
+    const result = await importFiles(store, files, destination, {
+      onProgress: setProgress,
+      onImported,
+    });
     setProgress(null);
     if (result.failures.length > 0) {
       setFailedResult(result);
     } else if (result.importedNames.length > 0) {
       showToast({ message: describeImport(result.importedNames, destinationName) });
-    } else if (files.length > 0) {
-      showToast({ message: "Already in Documents" });
     }
     return result;
   }

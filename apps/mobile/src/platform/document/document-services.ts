@@ -1,4 +1,4 @@
-import type { IncomingFile, MirrorStorage } from "@rodbook/client/documents";
+import type { IncomingFile, MirrorStorage, SharedFile } from "@rodbook/client/documents";
 
 /** A local file to hand to the system. Other apps receive a copy of `uri` named `fileName`. */
 export interface OutgoingFile {
@@ -9,14 +9,14 @@ export interface OutgoingFile {
 
 export interface IncomingShare {
   /** Empty if the share held only text or a web link, or if the system withheld its file. */
-  files: IncomingFile[];
+  files: SharedFile[];
   /** Deletes the system's copies of `files`. Until then, `readShare` returns this share again. */
   clearShare(): void;
 }
 
 /** Receives what other apps send through the share sheet. */
 export interface ShareReceiver {
-  /** Returns null if no share is waiting. */
+  /** Returns the files of every share that is not cleared yet, or null if none is waiting. */
   readShare(): Promise<IncomingShare | null>;
   /** Calls `listener` when a share arrives. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;

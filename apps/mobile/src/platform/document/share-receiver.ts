@@ -1,62 +1,26 @@
 import { Emitter } from "@rodbook/client";
-import type { IncomingFile } from "@rodbook/client/documents";
-import { MAX_MEDIA_BYTES } from "@rodbook/domain";
-import { File } from "expo-file-system";
+import type { SharedFile } from "@rodbook/client/documents";
+import { randomUUID } from "expo-crypto";
 import { addEventListener, getInitialURL } from "expo-linking";
-import {
-  clearSharedPayloads,
-  getResolvedSharedPayloadsAsync,
-  getSharedPayloads,
-  type SharePayload,
-} from "expo-sharing";
-import { Platform } from "react-native";
+import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 
 import type { IncomingShare, ShareReceiver } from "./document-services";
 import { isIncomingShareUrl } from "./incoming-share-url";
-
-/** The extension has copied each file to a unique URI. Resolving would only fetch web links. */
-async function readIosFiles(payloads: readonly SharePayload[]): Promise<IncomingFile[]> {
-  return payloads
-    .filter(({ shareType }) => shareType !== "text" && shareType !== "url")
-    .map(({ value: uri, mimeType = null }) => {
-      const { name, size } = new File(uri);
-      return { uri, name, mimeType, sizeBytes: size, idempotencyKey: uri };
-    });
-}
-
-async function readAndroidFiles(payloads: readonly SharePayload[]): Promise<IncomingFile[]> {
-  const isProvidedFile = ({ value }: SharePayload): boolean => value.startsWith("content://");
-  if (!payloads.some(isProvidedFile)) return [];
-
-  // Resolving copies each file to the cache. It rejects for good once the sender's grant has ended.
-  const resolvedPayloads = await getResolvedSharedPayloadsAsync().catch(() => []);
-  return resolvedPayloads
-    .filter(isProvidedFile)
-    .flatMap(({ value, contentUri, contentMimeType, contentSize, originalName }) => {
-      if (contentUri === null) return [];
-      const file = new File(contentUri);
-      const isImportable = file.exists && file.size <= MAX_MEDIA_BYTES;
-      return {
-        uri: contentUri,
-        name: originalName ?? file.name,
-        mimeType: contentMimeType,
-        sizeBytes: file.exists ? file.size : contentSize,
-        // A sender can reuse its URI for new content.
-        idempotencyKey: isImportable ? `${value} ${file.md5}` : undefined,
-      };
-    });
-}
+import { readSharedFiles } from "./shared-files";
 
 export function createShareReceiver(): ShareReceiver {
-  const readFiles = Platform.OS === "ios" ? readIosFiles : readAndroidFiles;
   const arrivals = new Emitter();
+  // The module lists only the latest share, but keeps the copies of earlier ones until it is cleared.
+  const waitingFilesBySourceUri = new Map<string, SharedFile>();
   let isInitialUrlRead = false;
   // The URL is the only evidence of a share whose file Android dropped.
   let hasUnhandledUrl = false;
+  let latestDeliveryId: string | null = null;
 
   addEventListener("url", ({ url }) => {
     if (!isIncomingShareUrl(url)) return;
     hasUnhandledUrl = true;
+    latestDeliveryId = randomUUID();
     arrivals.emit();
   });
 
@@ -68,14 +32,21 @@ export function createShareReceiver(): ShareReceiver {
     const payloads = getSharedPayloads();
     if (payloads.length === 0 && !hasUnhandledUrl) return null;
 
+    const deliveryId = latestDeliveryId;
+    for (const file of await readSharedFiles(payloads))
+      waitingFilesBySourceUri.set(file.sourceUri, { ...file, deliveryId });
+    const files = [...waitingFilesBySourceUri.values()];
+
     function clearShare(): void {
-      // The module holds one share, so clearing would delete one that arrived during the import.
+      for (const { sourceUri } of files) waitingFilesBySourceUri.delete(sourceUri);
+      // Clearing the module would delete a share that arrived during the import.
       const readValues = new Set(payloads.map(({ value }) => value));
       if (getSharedPayloads().some(({ value }) => !readValues.has(value))) return;
       hasUnhandledUrl = false;
+      latestDeliveryId = null;
       clearSharedPayloads();
     }
-    return { files: await readFiles(payloads), clearShare };
+    return { files, clearShare };
   }
 
   return { readShare, subscribe: arrivals.subscribe };

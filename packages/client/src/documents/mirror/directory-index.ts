@@ -6,25 +6,27 @@ export class DirectoryIndex {
 
   constructor(private readonly root: MirrorDirectory) {}
 
-  findEntry(path: string): MirrorEntry | undefined {
+  async findEntry(path: string): Promise<MirrorEntry | undefined> {
     if (path === "") return this.root;
     const { parentPath, name } = splitPath(path);
-    return this.getListing(parentPath).get(name);
+    return (await this.getListing(parentPath)).get(name);
   }
 
-  listNames(directoryPath: string): string[] {
-    return [...this.getListing(directoryPath).keys()];
+  async listNames(directoryPath: string): Promise<string[]> {
+    return [...(await this.getListing(directoryPath)).keys()];
   }
 
   removeEntry(path: string): void {
     const { parentPath, name } = splitPath(path);
-    this.getListing(parentPath).delete(name);
+    this.listingsByPath.get(parentPath)?.delete(name);
   }
 
-  private getListing(directoryPath: string): Map<string, MirrorEntry> {
+  private async getListing(directoryPath: string): Promise<Map<string, MirrorEntry>> {
     let listing = this.listingsByPath.get(directoryPath);
     if (!listing) {
-      const directory = this.findEntry(directoryPath);
+      const directory = await this.findEntry(directoryPath);
+      // `listEntries` is synchronous and costs Android one query per entry, so yield to the UI.
+      await new Promise((resolve) => setTimeout(resolve, 0));
       const entries = directory?.kind === "directory" ? directory.listEntries() : [];
       // iOS returns names in decomposed Unicode form.
       listing = new Map(entries.map((entry) => [entry.name.normalize("NFC"), entry]));

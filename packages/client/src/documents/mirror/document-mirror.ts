@@ -20,6 +20,7 @@ export class DocumentMirror {
   private problem: MirrorProblem | null = null;
   /** The plan that the storage is assumed to match. Null forces a comparison. */
   private appliedPlanJson: string | null = null;
+  private isStale = false;
 
   constructor(
     private readonly session: SessionManager,
@@ -47,6 +48,16 @@ export class DocumentMirror {
     return this.updateCopies();
   }
 
+  /** Records that the user may have changed the copies. It reads no directory. */
+  markStale(): void {
+    this.isStale = true;
+  }
+
+  /** Runs `verifyCopies` if no pass has started since `markStale`. */
+  async verifyStaleCopies(): Promise<void> {
+    if (this.isStale) await this.verifyCopies();
+  }
+
   /** Moves the mirror to the directory that the user picked. */
   async setRoot(rootId: string): Promise<void> {
     this.session.getDevicePreferences().setValue(ROOT_ID_KEY, rootId);
@@ -63,6 +74,7 @@ export class DocumentMirror {
     const planJson = JSON.stringify(plan);
     if (planJson === this.appliedPlanJson) return this.problem;
     this.appliedPlanJson = planJson;
+    this.isStale = false;
 
     const rootId =
       this.storage.fixedRootId ?? this.session.getDevicePreferences().getValue<string>(ROOT_ID_KEY);

@@ -42,7 +42,7 @@ export class MirrorPass {
     const entriesByPath = new Map(flattenPlan(plan).map((entry) => [entry.path, entry]));
     for (const row of this.manifest.listRows()) {
       try {
-        if (this.isCurrent(row, entriesByPath.get(row.plannedPath))) {
+        if (await this.isCurrent(row, entriesByPath.get(row.plannedPath))) {
           this.keptPathsByPlannedPath.set(row.plannedPath, row.path);
         } else {
           await this.removeRow(row);
@@ -55,16 +55,19 @@ export class MirrorPass {
     if (this.errors.length > 0) throw this.errors[0];
   }
 
-  private isCurrent(row: ManifestRow, plannedEntry: PlannedEntry | undefined): boolean {
+  private async isCurrent(
+    row: ManifestRow,
+    plannedEntry: PlannedEntry | undefined,
+  ): Promise<boolean> {
     if (plannedEntry?.sourcePath !== row.sourcePath) return false;
-    const kind = this.index.findEntry(row.path)?.kind;
+    const kind = (await this.index.findEntry(row.path))?.kind;
     return row.sourcePath === null
       ? kind === "directory"
       : kind === "file" && row.fingerprint !== null;
   }
 
   private async removeRow({ path, sourcePath, fingerprint }: ManifestRow): Promise<void> {
-    const entry = this.index.findEntry(path);
+    const entry = await this.index.findEntry(path);
     const isOwnDirectory = entry?.kind === "directory" && sourcePath === null;
     // The row stays, so that the directory is deleted once the user has emptied it.
     if (isOwnDirectory && entry.listEntries().length > 0) return;
@@ -101,7 +104,7 @@ export class MirrorPass {
     plannedEntries: readonly PlannedEntry[],
   ): Promise<void> {
     if (plannedEntries.length === 0) return;
-    const target = { directory, path, takenNames: new NameSet(this.index.listNames(path)) };
+    const target = { directory, path, takenNames: new NameSet(await this.index.listNames(path)) };
     for (const plannedEntry of plannedEntries) {
       if (this.isCancelled()) return;
       try {
@@ -121,7 +124,7 @@ export class MirrorPass {
     { name, path: plannedPath, children }: PlannedEntry,
   ): Promise<void> {
     const existingPath = this.keptPathsByPlannedPath.get(plannedPath) ?? `${parent.path}/${name}`;
-    const existingEntry = this.index.findEntry(existingPath);
+    const existingEntry = await this.index.findEntry(existingPath);
     if (existingEntry?.kind === "directory")
       return this.addEntries(existingEntry, existingPath, children);
 

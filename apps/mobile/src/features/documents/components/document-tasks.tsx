@@ -8,7 +8,9 @@ import { ImportStatus } from "./import-status";
 /** Runs the share import and the mirror, whichever screen is open. */
 export function DocumentTasks(): ReactNode {
   const [hasEmptyShare, setHasEmptyShare] = useState(false);
-  const fileImport = useShareImport(() => setHasEmptyShare(true));
+  const { fileImport, isRetryable, requestImport, discardShare } = useShareImport(() =>
+    setHasEmptyShare(true),
+  );
   useMirrorUpdates();
 
   function handlePick(): void {
@@ -18,7 +20,14 @@ export function DocumentTasks(): ReactNode {
 
   return (
     <>
-      <ImportStatus fileImport={fileImport} />
+      <ImportStatus fileImport={fileImport}>
+        {isRetryable && (
+          <>
+            <Button label="Try again" onPress={requestImport} />
+            <Button label="Don't add" variant="card" onPress={discardShare} />
+          </>
+        )}
+      </ImportStatus>
       {hasEmptyShare && (
         <Sheet title="No file came through" onClose={() => setHasEmptyShare(false)}>
           <Text className="px-1 pb-1">

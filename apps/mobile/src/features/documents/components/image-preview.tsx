@@ -1,13 +1,14 @@
 import { IconButton } from "@rodbook/ui";
 import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { useContainerSize } from "../../../components/use-container-size";
 import { useAccount } from "../../../state/account-context";
 import { clampZoom, NO_ZOOM, scaleAroundPoint } from "../../photos/pager-geometry";
+import { getImageLayoutScale } from "../image-layout";
 
 const BUTTON_SCALE = 3;
 const UNMEASURED_SIZE = { width: 1, height: 1 };
@@ -31,6 +32,7 @@ export function ImagePreview({
   if (hasFailed) return errorState;
 
   const viewport = size ?? UNMEASURED_SIZE;
+  const layoutScale = getImageLayoutScale(size, PixelRatio.get());
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX: x, focalY: y }) => {
     "worklet";
     zoom.set(
@@ -49,17 +51,20 @@ export function ImagePreview({
     <View className="flex-1" onLayout={onLayout}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
         <View collapsable={false} className="flex-1">
-          <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.centered, animatedStyle]}>
             {/* A disk cache would keep a copy outside the user's media directory. */}
             <Image
               source={{ uri: media.getUri(fileId) }}
               alt="Image preview"
               contentFit="contain"
               cachePolicy="none"
-              allowDownscaling={false}
               onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
               onError={() => setHasFailed(true)}
-              style={StyleSheet.absoluteFill}
+              style={{
+                width: `${layoutScale * 100}%`,
+                height: `${layoutScale * 100}%`,
+                transform: [{ scale: 1 / layoutScale }],
+              }}
             />
           </Animated.View>
         </View>
@@ -74,3 +79,7 @@ export function ImagePreview({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center", justifyContent: "center" },
+});

@@ -22,10 +22,7 @@ function ProgressDialog({ fileName, fileIndex, fileCount }: ImportProgress): Rea
   return (
     <Modal isOpen className="size-full justify-center px-6">
       <Modal.Backdrop aria-hidden className="absolute inset-0 bg-black/60" />
-      <Modal.Content
-        aria-label="Adding files"
-        className="gap-3 rounded-3xl bg-card p-5 outline-none"
-      >
+      <Modal.Content aria-label="Adding files" className="gap-3 rounded-3xl bg-card p-5">
         <View className="flex-row items-center gap-3">
           <Spinner />
           <Text variant="heading" numberOfLines={2} className="flex-1">
@@ -41,8 +38,14 @@ function ProgressDialog({ fileName, fileIndex, fileCount }: ImportProgress): Rea
   );
 }
 
+interface ImportStatusProps {
+  fileImport: FileImport;
+  /** Replaces the OK button under the failures. */
+  children?: ReactNode;
+}
+
 /** Shows an import's progress, then the files that it could not add. */
-export function ImportStatus({ fileImport }: { fileImport: FileImport }): ReactNode {
+export function ImportStatus({ fileImport, children }: ImportStatusProps): ReactNode {
   const { progress, failedResult, destinationName, dismissFailures } = fileImport;
   if (progress) return <ProgressDialog {...progress} />;
   if (!failedResult) return null;
@@ -56,7 +59,7 @@ export function ImportStatus({ fileImport }: { fileImport: FileImport }): ReactN
       {importedNames.length > 0 && (
         <Message tone="success" text={describeImport(importedNames, destinationName)} />
       )}
-      <Button label="OK" onPress={dismissFailures} />
+      {children || <Button label="OK" onPress={dismissFailures} />}
     </Sheet>
   );
 }

@@ -14,12 +14,15 @@ interface MenuSheetProps {
   items: readonly MenuItem[];
   /** Called on cancel, and before an item's `onSelect`. */
   onClose: () => void;
+  /** Shown above the items. */
+  children?: ReactNode;
 }
 
-export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
+export function MenuSheet({ title, items, onClose, children }: MenuSheetProps): ReactNode {
   const shownItems = items.filter((item) => !item.isHidden);
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <RowGroup>
         {shownItems.map((item) => (
           <ListRow

@@ -1,6 +1,7 @@
 import { Button, Sheet } from "@rodbook/ui";
 import type { ReactNode } from "react";
 
+import { RestoredDraftMessage } from "../../../forms/restored-draft-message";
 import { TextField } from "../../../forms/text-field";
 import { useDraftForm } from "../../../forms/use-draft-form";
 import { createNameSchema } from "../name-schema";
@@ -41,6 +42,7 @@ export function NameSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
+      <RestoredDraftMessage form={form} onDiscarded={onClose} />
       <TextField
         control={form.control}
         name="name"
