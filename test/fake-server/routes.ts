@@ -11,7 +11,9 @@ import {
   MAX_PUSH_BYTES,
   mediaIdListSchema,
   pullQuerySchema,
+  recordVersionsQuerySchema,
   refreshRequestSchema,
+  VERSION_PAGE_SIZE,
 } from "@rodbook/domain";
 import { ApiError, parseInput, readBearerToken } from "@rodbook/server/protocol";
 
@@ -131,8 +133,14 @@ export async function routeRequest(
   const getUser = (): TestUser => accounts.authenticateUser(sessionToken);
   const parseId = (): string => parseInput(idSchema, parameter);
   switch (`${method} /${collection}/:parameter${action}`) {
-    case "GET /records/:parameter/versions":
-      return { versions: records.listVersions(getUser().id, parseId()) };
+    case "GET /records/:parameter/versions": {
+      const { offset } = parseInput(recordVersionsQuerySchema, query);
+      const versions = records.listVersions(getUser().id, parseId()).slice(offset);
+      return {
+        versions: versions.slice(0, VERSION_PAGE_SIZE),
+        hasMore: versions.length > VERSION_PAGE_SIZE,
+      };
+    }
     case "POST /projects/:parameter/shares":
       return shares.createShare(getUser(), parseId());
     case "GET /projects/:parameter/shares":

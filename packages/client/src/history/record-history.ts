@@ -30,13 +30,14 @@ export class RecordHistory {
   constructor(private readonly account: Account) {}
 
   /** Rejects with an `ApiError` if the request fails. */
-  async fetchServerVersions(recordId: string): Promise<Version[]> {
+  async fetchServerVersions(recordId: string, offset: number = 0): Promise<Version[]> {
     try {
-      const { versions } = await this.account.api.sendRequest(
-        { method: "GET", path: `/records/${recordId}/versions` },
+      const { versions, hasMore } = await this.account.api.sendRequest(
+        { method: "GET", path: `/records/${recordId}/versions`, query: { offset } },
         recordVersionsResponseSchema,
       );
-      return versions;
+      if (!hasMore) return versions;
+      return [...versions, ...(await this.fetchServerVersions(recordId, offset + versions.length))];
     } catch (error) {
       // The record has not been pushed yet.
       if (isRefusal(error, 404)) return [];

@@ -10,6 +10,7 @@ import { z } from "zod";
 
 import { TextField } from "../../forms/text-field";
 import { useSession, useSessionState } from "../../state/app-context";
+import { WaitingShareMessage } from "../documents/components/waiting-share-message";
 import { ACCOUNT_DISABLED_MESSAGE, describeSignInError } from "./describe-sign-in-error";
 
 const credentialsSchema = z.object({
@@ -54,6 +55,7 @@ export function SignInScreen(): ReactNode {
         {state.status === "expired" && (
           <Message tone="warning" text="Sign in again to sync. Your work is saved on this phone." />
         )}
+        <WaitingShareMessage />
         <TextField
           control={control}
           name="login"
