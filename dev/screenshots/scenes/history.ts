@@ -23,12 +23,13 @@ async function supersedePushes(phone: PreviewPage): Promise<void> {
       status: "superseded",
       record: {
         ...payload,
-        ...(entity === "rod" && { depthIn: 64, pitchPct: 3 }),
+        ...(entity === "rod" ? { depthIn: 64, notes: "" } : { street: "" }),
         deleted: entity !== "rod",
         updatedAt: serverTime,
       },
     }));
-    await route.fulfill({ json: { results, serverTime } });
+    const cursor = new URL(route.request().url()).searchParams.get("since");
+    await route.fulfill({ json: { results, position: { cursor, hasMore: false }, serverTime } });
   });
 }
 

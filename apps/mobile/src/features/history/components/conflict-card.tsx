@@ -29,7 +29,7 @@ function VersionSection({
 }: VersionSectionProps): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-end pr-1 pl-4">
-      <View accessible className="shrink grow py-3 pr-3">
+      <View accessible className="shrink grow py-3">
         <Text variant="label" color="muted-foreground">
           {`${heading} · ${formatRelativeTimestamp(payload.updatedAt)}`}
         </Text>
@@ -39,12 +39,13 @@ function VersionSection({
           </Text>
         ) : (
           values.map(({ label, text }) => (
-            <Text key={label} color="muted-foreground">
+            <Text key={label} color="muted-foreground" className="pr-3">
               {`${label}: `}
               <Text variant="strong">{text}</Text>
             </Text>
           ))
         )}
+        {!payload.deleted && values.length === 0 && <Text variant="strong">Not deleted</Text>}
       </View>
       <Button
         variant="plain"
