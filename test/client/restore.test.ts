@@ -243,6 +243,17 @@ describe("a record's history", () => {
     ]);
   });
 
+  test("holds more versions than one page", async () => {
+    const { device, rodId } = await createRestoreFixture();
+
+    for (let depthIn = 31; depthIn <= 130; depthIn++) {
+      device.rods.updateRod(rodId, { depthIn });
+      await device.syncNow();
+    }
+
+    expect(await listDepthsAndStatuses(device, rodId)).toHaveLength(101);
+  });
+
   test("marks an edit that the server refused", async () => {
     const { device, rodId } = await createRestoreFixture();
 

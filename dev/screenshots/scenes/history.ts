@@ -35,7 +35,7 @@ async function supersedePushes(phone: PreviewPage): Promise<void> {
 
 /** Adds two earlier versions to each history. */
 async function extendHistories(phone: PreviewPage): Promise<void> {
-  await phone.page.route("**/versions", async (route) => {
+  await phone.page.route(/\/versions\?/, async (route) => {
     const [current]: RecordVersion[] = (await (await route.fetch()).json()).versions;
     const buildVersion = (hoursAgo: number, fields: object): RecordVersion => {
       const timeMs = Date.parse(current.payload.updatedAt) - hoursAgo * HOUR_MS;
@@ -47,7 +47,7 @@ async function extendHistories(phone: PreviewPage): Promise<void> {
       status: "superseded",
     };
     await route.fulfill({
-      json: { versions: [current, lostVersion, buildVersion(2, { depthIn: 16 })] },
+      json: { versions: [current, lostVersion, buildVersion(2, { depthIn: 16 })], hasMore: false },
     });
   });
 }

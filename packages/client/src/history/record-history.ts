@@ -1,5 +1,5 @@
 import {
-  listOverwrittenVersions,
+  isVersionOverwritten,
   recordVersionsResponseSchema,
   type RecordPayload,
   type RecordVersion,
@@ -79,8 +79,9 @@ function getEditTimeMs({ payload }: Version): number {
 
 /** Returns whether `version` was applied, and then replaced by another user who had not seen it. */
 function isOverwrittenByTeammate(version: Version, newestFirst: readonly Version[]): boolean {
+  if (version.status !== "applied") return false;
   const overwriter = newestFirst
-    .filter(({ payload }) => listOverwrittenVersions(payload).includes(version.payload.updatedAt))
+    .filter(({ payload }) => isVersionOverwritten(version.payload.updatedAt, payload))
     .at(-1);
   return overwriter !== undefined && overwriter.userName !== version.userName;
 }
