@@ -120,3 +120,35 @@ test("an overwrite is reported after a lost reply to a clock that was an hour ah
 
   expect(listConflictDepths(device)).toEqual([[33, 32]]);
 });
+
+/** The teammate's 31 in loses to the owner's 32 in, and they are unassigned before they learn that. */
+async function createUnassignedLoser() {
+  const { server, device, projectId, rodIds, addTeammate } = await createSyncFixture({
+    depthsIn: [30],
+  });
+  const { teammate, teammateDevice } = await addTeammate();
+  teammateDevice.rods.updateRod(rodIds[0], { depthIn: 31 });
+  device.clockOffsetMs = 60_000;
+  device.rods.updateRod(rodIds[0], { depthIn: 32 });
+  teammateDevice.interceptRequest = interceptPath("/sync/push", dropReply);
+  await syncInOrder(device, teammateDevice);
+  server.unassignProject(projectId, teammate.id);
+  teammateDevice.interceptRequest = null;
+  await teammateDevice.syncNow();
+  return { server, projectId, teammate, teammateDevice };
+}
+
+test("a lost edit is not listed while its author cannot see the winning version", async () => {
+  const { teammateDevice } = await createUnassignedLoser();
+
+  expect(listConflictDepths(teammateDevice)).toEqual([]);
+});
+
+test("a lost edit is reported once its author is assigned again", async () => {
+  const { server, projectId, teammate, teammateDevice } = await createUnassignedLoser();
+
+  server.assignProject(projectId, teammate.id);
+  await teammateDevice.syncNow();
+
+  expect(listConflictDepths(teammateDevice)).toEqual([[31, 32]]);
+});

@@ -17,6 +17,12 @@ const MAX_STATEMENTS_BEFORE_CRASH = 16;
 const isRequest = (exchange: Exchange) => !exchange.reply;
 const isSuccessfulReply = (exchange: Exchange) => exchange.reply?.status === 200;
 
+function truncateReply({ network, random }: Simulation, exchange: Exchange): void {
+  const { body } = exchange.reply;
+  const byteCount = random.pickItem([0, Math.floor(body.length / 2)]);
+  network.deliverReply(exchange, { status: 200, body: body.subarray(0, byteCount) });
+}
+
 export const NETWORK_FAULTS: Record<string, NetworkFault> = {
   loseRequest: {
     weight: 4,
@@ -47,11 +53,15 @@ export const NETWORK_FAULTS: Record<string, NetworkFault> = {
   truncateReply: {
     weight: 3,
     isApplicable: isSuccessfulReply,
-    inject: ({ network, random }, exchange) => {
-      const { body } = exchange.reply;
-      const byteCount = random.pickItem([0, Math.floor(body.length / 2)]);
-      network.deliverReply(exchange, { status: 200, body: body.subarray(0, byteCount) });
-    },
+    inject: truncateReply,
+  },
+  truncateDownload: {
+    weight: 15,
+    isApplicable: (exchange) =>
+      isSuccessfulReply(exchange) &&
+      exchange.request.method === "GET" &&
+      exchange.request.path.startsWith("/media/"),
+    inject: truncateReply,
   },
   omitPushResult: {
     weight: 4,

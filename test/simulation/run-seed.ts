@@ -71,7 +71,7 @@ async function runNetworkStep(simulation: Simulation, faultPercent: number): Pro
 
 async function runRandomSteps(simulation: Simulation, stepCount: number): Promise<void> {
   const { network, random, devices } = simulation;
-  const faultPercent = random.pickItem([15, 30, 50]);
+  const faultPercent = random.pickItem([20, 40, 60]);
   // Most seeds have no restore, since several checks hold only without one.
   const actions = {
     ...RECORD_ACTIONS,

@@ -21,7 +21,10 @@ export class OwnEdits {
     const sentPayload: RecordPayload = JSON.parse(item.payloadJson);
     // The server keeps the stored fields that an applied payload omits.
     const expectedPayload = status === "applied" ? { ...record, ...sentPayload } : sentPayload;
-    const isContentCurrent = !record || listDifferingFields(expectedPayload, record).length === 0;
+    // `record` is also absent if the user was unassigned before the reply got through.
+    const isContentCurrent = record
+      ? listDifferingFields(expectedPayload, record).length === 0
+      : status === "applied";
     // The server replaces an `updatedAt` that is too far ahead.
     const payload = isContentCurrent ? (record ?? sentPayload) : sentPayload;
     // If the reply with the replaced `updatedAt` was lost, `detectOverwrite` cannot find the edit.
