@@ -3,9 +3,10 @@ import { isDeepStrictEqual } from "node:util";
 
 import type { SyncRecord } from "@rodbook/domain";
 
-import { getMarker, getSharingProjectId } from "./model";
-import { describeRecord, type CheckInput } from "./replica-checks";
+import { getMarker, getSharingProjectId, type Save } from "./model";
+import { describeRecord, isAttachedElsewhere, type CheckInput } from "./replica-checks";
 import type { StoredVersion } from "./server-storage";
+import { findReplica } from "./simulated-device";
 
 /** Returns, by id, the records that result from `versions`. */
 function replayVersions(versions: StoredVersion[]): Map<string, SyncRecord> {
@@ -16,10 +17,17 @@ function replayVersions(versions: StoredVersion[]): Map<string, SyncRecord> {
   );
 }
 
+function listAcceptableSaves({ model, records, replicas }: CheckInput): Save[] {
+  return model
+    .listRequiredSaves()
+    .filter((save) => !isAttachedElsewhere(records, findReplica(replicas, save), save.recordId));
+}
+
 /** Every confirmed save is current, in the history, or replaced by a later one on its device. */
-export function checkConfirmedSaves({ model, versions, isEveryMemberAssigned }: CheckInput): void {
+export function checkConfirmedSaves(input: CheckInput): void {
+  const { versions, isEveryMemberAssigned } = input;
   if (!isEveryMemberAssigned) return;
-  for (const save of model.listRequiredSaves()) {
+  for (const save of listAcceptableSaves(input)) {
     const isStored = versions.some(
       ({ payload, status }) =>
         payload.id === save.recordId &&
@@ -103,7 +111,7 @@ export function checkCloneContents({ versions }: CheckInput): void {
 export function checkConflictNotices(input: CheckInput): void {
   const { model, versions, replicas, isEveryMemberAssigned } = input;
   if (model.hasRestoredBackup || !isEveryMemberAssigned) return;
-  for (const save of model.listRequiredSaves().filter(({ baseMarker }) => baseMarker)) {
+  for (const save of listAcceptableSaves(input).filter(({ baseMarker }) => baseMarker)) {
     const history = versions.filter(
       ({ payload, status }) => payload.id === save.recordId && status === "applied",
     );
@@ -119,9 +127,9 @@ export function checkConflictNotices(input: CheckInput): void {
     const wasAlwaysIncluded =
       markers.includes(save.marker) &&
       markers.slice(markers.indexOf(save.marker)).every(includesSave);
-    const isListed = replicas
-      .find(({ deviceName, userId }) => deviceName === save.deviceName && userId === save.userId)
-      .conflicts.some((conflict) => getMarker(conflict) === save.marker);
+    const isListed = findReplica(replicas, save).conflicts.some(
+      (conflict) => getMarker(conflict) === save.marker,
+    );
     assert(isListed || includesSave(markers.at(-1)), `No conflict for ${JSON.stringify(save)}`);
     assert(!isListed || !wasAlwaysIncluded, `False conflict for ${JSON.stringify(save)}`);
   }

@@ -1,7 +1,7 @@
 import { AxiosError } from "axios";
 
 import { getMarker } from "./model";
-import type { SimulatedDevice } from "./simulated-device";
+import { findReplica, type SimulatedDevice } from "./simulated-device";
 import { describeExchange } from "./simulated-network";
 import type { Action, Simulation } from "./simulation";
 
@@ -86,9 +86,7 @@ async function removeUnrecoverableSaves(simulation: Simulation): Promise<void> {
   const storedMarkers = new Set((await server.readState()).versions.map(getMarker));
   const replicas = simulation.readReplicas();
   for (const save of model.listRequiredSaves()) {
-    const record = replicas
-      .find(({ deviceName, userId }) => deviceName === save.deviceName && userId === save.userId)
-      .recordsById.get(save.recordId);
+    const record = findReplica(replicas, save).recordsById.get(save.recordId);
     const isOnDevice =
       getMarker(record) === save.marker &&
       record.payload.deleted === (save.fields.deleted ?? record.payload.deleted);

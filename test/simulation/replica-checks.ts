@@ -24,11 +24,24 @@ function describeReplica({ deviceName, userId }: Replica): string {
   return `${deviceName}, user ${userId},`;
 }
 
-export function checkOutboxesDrain({ replicas, isEveryMemberAssigned }: CheckInput): void {
+/** A file joins one project only, so a concurrent change that names another waits for its user. */
+export function isAttachedElsewhere(
+  records: SyncRecord[],
+  replica: Replica,
+  recordId: string,
+): boolean {
+  const serverProjectId = records.find(
+    ({ entity, payload }) => entity === "fileItem" && payload.id === recordId,
+  )?.payload.projectId;
+  const localProjectId = replica.recordsById.get(recordId)?.payload.projectId;
+  return Boolean(serverProjectId && localProjectId) && serverProjectId !== localProjectId;
+}
+
+export function checkOutboxesDrain({ records, replicas, isEveryMemberAssigned }: CheckInput): void {
   for (const replica of replicas) {
-    const changes = replica.unsentChanges.filter(
-      ({ rejectionCode }) => isEveryMemberAssigned || rejectionCode !== "forbidden",
-    );
+    const changes = replica.unsentChanges
+      .filter(({ recordId }) => !isAttachedElsewhere(records, replica, recordId))
+      .filter(({ rejectionCode }) => isEveryMemberAssigned || rejectionCode !== "forbidden");
     assert(changes.length === 0, `${describeReplica(replica)} holds ${JSON.stringify(changes)}`);
   }
 }

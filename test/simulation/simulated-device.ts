@@ -8,6 +8,7 @@ import SqliteDatabase from "better-sqlite3";
 
 import { createHttpAdapter, createMediaTransport } from "./client-transports";
 import { DeviceProcess, type DeviceStorage } from "./device-process";
+import type { Save } from "./model";
 import type { Simulation } from "./simulation";
 
 /** What one device stores for one user. */
@@ -20,6 +21,12 @@ export interface Replica {
   /** The edits that the app reports as overwritten. */
   conflicts: SyncRecord[];
   readMediaBytes(recordId: string): Uint8Array | undefined;
+}
+
+export function findReplica(replicas: Replica[], save: Save): Replica {
+  return replicas.find(
+    ({ deviceName, userId }) => deviceName === save.deviceName && userId === save.userId,
+  );
 }
 
 /** The real client, with its real triggers and backoff, on SQLite files. */
