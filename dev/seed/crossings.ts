@@ -58,7 +58,7 @@ function seedMapleStreet({ account: { store }, projects }: SeedContext): void {
   seedCrossing(store, secondBore, "electric", { distanceFt: 50 });
   seedCrossing(store, secondBore, "storm", { distanceFt: 100 });
   seedCrossing(store, thirdBore, "gas", { distanceFt: 45 });
-  seedCrossing(store, thirdBore, "water", { distanceFt: 92, depthIn: 41 });
+  seedCrossing(store, thirdBore, "water", { distanceFt: 92 });
   seedCrossing(store, thirdBore, "electric", { distanceFt: 140, depthIn: 36, potholed: false });
 }
 

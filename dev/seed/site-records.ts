@@ -90,7 +90,7 @@ async function seedUtilities(context: SeedContext): Promise<void> {
       ...potholedCrossing,
       type: "water",
       owner: "Lakeside Water",
-      depthIn: 96,
+      depthIn: 41,
       diameterIn: 6,
       location: createLocation(-28),
     },

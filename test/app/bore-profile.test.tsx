@@ -50,6 +50,12 @@ describe("details", () => {
     await expectText("6 m drilled · 24 m to go");
   });
 
+  test("the rod table's header shows the rod length", async () => {
+    await saveDetail("Rod length", "15");
+
+    await expectText("Station · 15 ft rods");
+  });
+
   test("the entry pitch can be negative", async () => {
     const { phone, boreLogId } = await saveDetail("Entry pitch", "−26");
 
@@ -290,6 +296,77 @@ describe("crossings", () => {
     await pressControls("Same", "Add rod");
 
     await expectText("Gas in 20 ft, 3′ 0″ deep, not potholed");
+  });
+
+  test("the nearest one hides neither the next nor the unplaced utilities", async () => {
+    const bore = await createBoreWithGas();
+    const waterId = createGasLine(bore.phone, bore.projectId, { type: "water" });
+    createGasLine(bore.phone, bore.projectId, { type: "sewer" });
+    createCrossing(bore.phone, { ...bore, utilityId: waterId }, 22);
+    createCrossing(bore.phone, bore, 25);
+
+    await bore.openEditor();
+
+    await expectText("Gas in 5 ft, not potholed · 1 utility not placed");
+  });
+
+  test("the keypad shows a violation by the rod just added", async () => {
+    const bore = await createBoreWithGas({ depthsIn: [38] });
+    createCrossing(bore.phone, bore, 15);
+    await bore.openEditor();
+
+    await pressControls("Same", "Add rod");
+
+    await expectText("Gas at 0+15: No clearance");
+  });
+
+  test("a draft does not show the id of a deleted utility", async () => {
+    const { phone, projectId, boreLogId, openEditor } = await createBoreWithGas();
+    const utilityId = createGasLine(phone, projectId);
+    phone.store.drafts.setValue(`newCrossing:${boreLogId}`, { utilityId });
+    phone.store.records.deleteRecords("utility", [utilityId]);
+    await openEditor();
+
+    await pressControls("Profile", "Place a utility");
+
+    await expectText("Your unsaved changes are back.");
+    expect(screen.queryByText(utilityId)).toBeNull();
+  });
+
+  describe("a new start station, with gas at 0+45", () => {
+    async function saveStartStation(text: string, ...choiceLabels: string[]) {
+      const bore = await createBoreWithGas();
+      createCrossing(bore.phone, bore, 45);
+      await bore.openEditor();
+      await pressControls("Details", "Edit details");
+      await fillField("Start station", text);
+      await pressControls(...choiceLabels, "Save");
+    }
+
+    test.each([
+      ["Keep their stations", "Gas at 0+45"],
+      ["Keep their distances from entry", "Gas at 0+75"],
+    ])("%j gives %j", async (choiceLabel, expectedText) => {
+      await saveStartStation("30", choiceLabel);
+
+      await pressControls("Profile");
+
+      await expectText(expectedText);
+    });
+
+    test("needs a choice", async () => {
+      await saveStartStation("30");
+
+      expect(await screen.findAllByText(/Choose what the crossings keep/)).not.toHaveLength(0);
+    });
+
+    test("cannot keep a station that is before it", async () => {
+      await saveStartStation("150", "Keep their stations");
+
+      expect(await screen.findAllByText(/Gas at 0\+45 would be before the start/)).not.toHaveLength(
+        0,
+      );
+    });
   });
 
   test("marking one as potholed in a metric project does not move it", async () => {

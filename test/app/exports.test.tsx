@@ -93,9 +93,20 @@ describe("the bore log", () => {
     expect(services.compressImage.mock.lastCall[1]).toEqual({ maxEdgePx: 1000, quality: 0.6 });
   });
 
+  test("says what to do when the markup is over 15 MB", async () => {
+    await addPhoto(phone, photoParent, Buffer.from("pit"));
+    const uri = await writeCacheFile(phone, Buffer.alloc(11_250_000));
+    services.compressImage.mockResolvedValueOnce({ uri, width: 32, height: 24 });
+
+    await pressControls("Send PDF");
+
+    expect(await screen.findByText(/^This report is too large for one PDF/)).toBeOnTheScreen();
+    expect(services.renderPdf).not.toHaveBeenCalled();
+  });
+
   test("shrinks a JPEG that is over its byte limit", async () => {
     await addPhotos(phone, photoParent, 10);
-    const uri = await writeCacheFile(phone, Buffer.alloc(1_575_001));
+    const uri = await writeCacheFile(phone, Buffer.alloc(900_001));
     services.compressImage.mockResolvedValueOnce({ uri, width: 1000, height: 750 });
 
     const { bytes } = await shareExport(phone, "Send PDF");

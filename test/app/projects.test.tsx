@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { AppState } from "react-native";
 
 import {
   createSignedInPhone,
@@ -155,6 +157,19 @@ describe("Project Settings", () => {
     expect(await screen.findByText(/^No projects yet/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ["no edits", []],
+    ["unsaved edits", ["Meters"]],
+  ])("deleting with %s leaves no screen to go back to", async (_title, editControls) => {
+    await openProjects();
+    await pressControls(/^Maple Street/, "Project settings", ...editControls);
+
+    await pressControls("Delete project", "Delete for everyone");
+
+    await screen.findByText(/^No projects yet/);
+    expect(router.canGoBack()).toBe(false);
+  });
+
   test("a member reads the limits, and can neither edit nor delete", async () => {
     const { phone: ownerPhone, user } = await createSignedInPhone();
     const { projectId } = createBoreFixture(ownerPhone);
@@ -221,4 +236,21 @@ test("a project with a newer app's unit still shows its rods", async () => {
   await pressControls(/^Maple Street/, /^Bores/, /^Bore 1/);
 
   await expectRodRows(["Rod 1, depth 1′ 0″, pitch 0", "Rod 2, depth 2′ 0″, pitch 0"]);
+});
+
+test("a project that was updated today reads yesterday on the next day", async () => {
+  AppState.addEventListener.mockClear();
+  const { phone } = await createSignedInPhone();
+  phone.network.setOnline(false);
+  phone.clockOffsetMs = new Date(2031, 0, 8, 12).getTime() - Date.now();
+  createBoreFixture(phone);
+  await phone.openApp();
+  await screen.findByText(/^Updated today/);
+
+  phone.clockOffsetMs += 24 * 60 * 60_000;
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
+  });
+
+  expect(await screen.findByText("Updated yesterday")).toBeOnTheScreen();
 });

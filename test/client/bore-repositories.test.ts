@@ -13,6 +13,59 @@ describe("rods", () => {
     expect(listDepthsIn(device, boreLogId)).toEqual([5, 10, 20, 30]);
   });
 
+  test("an insert takes the next rod's capture time, and keeps its own device", async () => {
+    const { device, rodIds } = await createSyncFixture({ depthsIn: [10] });
+    const capturedAt = "2026-03-14T12:00:00.000Z";
+    device.store.records.updateRecord("rod", rodIds[0], { capturedAt, deviceId: "other" });
+
+    const rod = device.rods.insertRodBefore(rodIds[0], {});
+
+    expect(rod).toMatchObject({ capturedAt, deviceId: device.store.deviceId, isInserted: true });
+  });
+
+  async function createRodsInGround(groundTypes) {
+    const { device, boreLogId } = await createSyncFixture();
+    return {
+      rods: device.rods,
+      rodIds: groundTypes.map((groundType) => device.rods.appendRod(boreLogId, { groundType }).id),
+      listGroundTypes: () => device.rods.listRods(boreLogId).map((rod) => rod.groundType),
+    };
+  }
+
+  test.each([
+    [
+      ["rock", null, null, null],
+      ["rock", null],
+    ],
+    [
+      ["rock", "clay", null, null],
+      ["clay", null],
+    ],
+    [
+      ["rock", null, "sand", null],
+      ["sand", null],
+    ],
+  ])(
+    "deleting the first two of the ground types %j leaves %j",
+    async (groundTypes, expectedTypes) => {
+      const { rods, rodIds, listGroundTypes } = await createRodsInGround(groundTypes);
+
+      rods.deleteRods(rodIds.slice(0, 2));
+
+      expect(listGroundTypes()).toEqual(expectedTypes);
+    },
+  );
+
+  test("undoing a deletion reverts the transfer of its ground type", async () => {
+    const { rods, rodIds, listGroundTypes } = await createRodsInGround(["rock", null]);
+    const transfers = rods.listGroundTypeTransfers([rodIds[0]]);
+    rods.deleteRods([rodIds[0]]);
+
+    rods.restoreRods([rodIds[0]], transfers);
+
+    expect(listGroundTypes()).toEqual(["rock", null]);
+  });
+
   test("an insert between equal sort keys keeps the order", async () => {
     const { device, boreLogId, rodIds } = await createSyncFixture({ depthsIn: [0, 0, 0] });
     const sortedIds = [...rodIds].sort();

@@ -161,7 +161,31 @@ test("the totals count the potholed utilities", async () => {
   createGasLine(device, projectId, { potholed: true });
   createGasLine(device, projectId);
 
-  expect(getTotals()).toMatchObject({ potholedCount: 1, utilityCount: 2 });
+  expect(getTotals()).toMatchObject({ potholedCount: 1, potholeSiteCount: 2 });
+});
+
+describe("a crossing's pothole", () => {
+  async function createPotholedCrossing() {
+    const fixture = await createFootageFixture();
+    const utilityId = createGasLine(fixture.device, fixture.projectId);
+    const crossingId = createCrossing(fixture.device, { ...fixture, utilityId }, 15);
+    new CrossingRepository(fixture.device.store).updateCrossing(crossingId, { potholed: true });
+    return fixture;
+  }
+
+  test("counts in the totals", async () => {
+    const { getTotals } = await createPotholedCrossing();
+
+    expect(getTotals()).toMatchObject({ potholedCount: 1, potholeSiteCount: 1 });
+  });
+
+  test("does not count once its bore is deleted", async () => {
+    const { device, boreLogId, getTotals } = await createPotholedCrossing();
+
+    device.boreLogs.deleteBoreLog(boreLogId);
+
+    expect(getTotals().potholedCount).toBe(0);
+  });
 });
 
 describe("the active bore", () => {

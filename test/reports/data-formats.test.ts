@@ -241,3 +241,20 @@ describe("KML", () => {
     expect(findFeature(snapshot, "kml", "Gas").properties.Notes).toBe("a b c");
   });
 });
+
+test.each([
+  ["a clearance", { depthIn: 24, diameterIn: 2 }, ["31", "", "No"]],
+  ["an overlap", { depthIn: 58, diameterIn: 2 }, ["0", "", "Yes"]],
+  ["an upper bound", { depthIn: 24, diameterIn: null }, ["", "33", ""]],
+  ["an unknown clearance", { depthIn: null }, ["", "", ""]],
+])("crossings.csv writes %s", (_title, utilityFields, expectedCells) => {
+  const snapshot = buildSampleSnapshot({ rodCount: 5 });
+  for (const rod of snapshot.records.rod) rod.depthIn = 60;
+  for (const utility of snapshot.records.utility) Object.assign(utility, utilityFields);
+
+  const [row] = readCsv(snapshot, "crossings.csv");
+
+  expect([row["Clearance (in)"], row["Clearance at most (in)"], row.Violation]).toEqual(
+    expectedCells,
+  );
+});

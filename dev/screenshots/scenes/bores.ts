@@ -14,6 +14,12 @@ async function logRejectedRod(phone: PreviewPage): Promise<void> {
   await phone.pressControls(...OPEN_BORE, "Same", "Add rod", /back$/, /^Settings tab/, "Review");
 }
 
+async function addCrossing(phone: PreviewPage, utility: RegExp, station: string): Promise<void> {
+  await phone.pressControls("Place a utility", utility);
+  await phone.fillField("Station", station);
+  await phone.pressControls("Save");
+}
+
 export default [
   { name: "bore-list", prepareScreen: (phone) => phone.pressControls(/^Maple Street/, /^Bores/) },
   {
@@ -66,6 +72,27 @@ export default [
         "Add rod",
         /^Rod 13,/,
       );
+    },
+  },
+  {
+    name: "bore-rods-notices",
+    prepareScreen: async (phone) => {
+      await phone.pressDeviceControl("Airplane mode");
+      await phone.pressControls(/^County Road/, "Add bore", "4", "0", "Add rod", "Profile");
+      await addCrossing(phone, /^Fiber ·/, "9");
+      await addCrossing(phone, /^Gas ·/, "15");
+      await addCrossing(phone, /^Electric ·/, "22");
+      await phone.pressControls("Rods");
+    },
+  },
+  {
+    name: "bore-start-station",
+    prepareScreen: async (phone) => {
+      await phone.pressControls(...OPEN_BORE, "Details", "Edit details");
+      await phone.fillField("Start station", "1+50");
+      await phone
+        .getControl("Keep their stations")
+        .evaluate((chip) => chip.scrollIntoView({ block: "center" }));
     },
   },
   {

@@ -69,9 +69,12 @@ export function formatClockTime(clockTime: string): string {
   return format(parseClockTime(clockTime), "h:mm a");
 }
 
-/** Formats an ISO timestamp in local time as `today, 10:42 AM`, `yesterday` or `Dec 18`. */
-export function formatRelativeTimestamp(timestamp: string, nowMs: number = Date.now()): string {
-  const dayCount = differenceInCalendarDays(nowMs, timestamp);
+/**
+ * Formats an ISO timestamp in local time as `today, 10:42 AM`, `yesterday` or `Dec 18`. `today` is
+ * a `YYYY-MM-DD` parameter because the React Compiler caches a call by its arguments.
+ */
+export function formatRelativeTimestamp(timestamp: string, today: string): string {
+  const dayCount = differenceInCalendarDays(parseCalendarDate(today), timestamp);
   if (dayCount === 0) return `today, ${format(timestamp, "h:mm a")}`;
   if (dayCount === 1) return "yesterday";
   return format(timestamp, dayCount < 300 ? "MMM d" : "MMM d, yyyy");

@@ -2,6 +2,7 @@ import {
   analyzeBore,
   numberRods,
   numberWaypoints,
+  selectCountedCrossings,
   type BoreAnalysis,
   type BoreLog,
   type NumberedWaypoint,
@@ -29,6 +30,7 @@ export function listBoreReports(
   const crossingsByBoreId = groupBy(records.crossing, ({ boreLogId }) => boreLogId);
   const signOffsByBoreId = groupBy(records.signOff, ({ boreLogId }) => boreLogId);
   const waypointsByParentId = groupBy(records.waypoint, ({ parentId }) => parentId);
+  const projectCrossings = selectCountedCrossings(records.boreLog, records.crossing);
   const sortedBoreLogs = sortBy(
     boreLogs,
     (boreLog) => `${boreLog.date} ${getCreationTime(boreLog)} ${boreLog.id}`,
@@ -40,7 +42,7 @@ export function listBoreReports(
     const input = { project, boreLog, rods, crossings, utilities: records.utility };
     return {
       boreLog,
-      analysis: analyzeBore(input),
+      analysis: analyzeBore({ ...input, projectCrossings }),
       waypoints: numberWaypoints(waypointsByParentId.get(boreLog.id) ?? [], rods),
       signOffStates: listSignOffStates(input, signOffsByBoreId.get(boreLog.id) ?? []),
     };

@@ -14,6 +14,10 @@ export function isTimestampInRange(timestamp: string, dateRange: DateRange | nul
   return dateRange === null || isDateInRange(toLocalDate(timestamp), dateRange);
 }
 
+export function isTimestampAfterRange(timestamp: string, dateRange: DateRange | null): boolean {
+  return dateRange !== null && toLocalDate(timestamp) > dateRange.lastDate;
+}
+
 /** Formats `Jan 4, 2027 to Jan 8, 2027`, or one date for a range of one day. */
 export function formatDateRange(
   { firstDate, lastDate }: DateRange,

@@ -23,9 +23,9 @@ export function describeColor(colorHex: string): string {
   return findMarkingColor(colorHex)?.name ?? colorHex;
 }
 
-/** Formats a pipe or hole size as `6″`, not `0′ 6″`. Null stays null. */
+/** Formats a pipe or hole size as `6″`, not `0′ 6″`. Returns null if it is missing or 0. */
 export function formatDiameter(diameterIn: number | null, unit: DepthUnit): string | null {
-  return diameterIn === null ? null : formatLength(diameterIn, unit === "m" ? "m" : "in");
+  return diameterIn ? formatLength(diameterIn, unit === "m" ? "m" : "in") : null;
 }
 
 /** Formats `±3.8 m`, rounded up so that it never overstates the precision. */

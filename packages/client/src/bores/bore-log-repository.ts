@@ -4,6 +4,7 @@ import {
   getDistanceUnit,
   METERS_PER_FOOT,
   readRecord,
+  roundTo,
   toCalendarDate,
   type BoreAnalysis,
   type BoreLog,
@@ -11,6 +12,7 @@ import {
   type EntityFields,
 } from "@rodbook/domain";
 
+import { listCountedCrossings } from "../crossings/counted-crossings";
 import { Repository } from "../records/repository";
 import { DRILLED_FT, LAST_CAPTURED_AT, ROD_COUNT, WITH_PROJECT_BORES } from "./footage-sql";
 import { RodRepository } from "./rod-repository";
@@ -19,6 +21,9 @@ const DEFAULT_ROD_LENGTHS_FT = { ft: 10, m: 3 / METERS_PER_FOOT };
 const ORDER_BY_NEWEST = "ORDER BY date DESC, createdAt DESC, id DESC";
 
 export type BoreLogChanges = Partial<Omit<EntityFields<"boreLog">, "projectId" | "createdAt">>;
+
+/** What the crossings of a bore keep when its start station changes. */
+export type CrossingAnchor = "station" | "distance";
 
 export interface BoreLogSummary extends BoreLog {
   rodCount: number;
@@ -80,6 +85,7 @@ export class BoreLogRepository extends Repository {
       rods: new RodRepository(this.store).listRods(boreLogId),
       crossings: records.listByParent("crossing", boreLogId),
       utilities: records.listByProject("utility", project.id),
+      projectCrossings: listCountedCrossings(records, project.id),
     });
   }
 
@@ -116,9 +122,16 @@ export class BoreLogRepository extends Repository {
     });
   }
 
-  updateBoreLog(boreLogId: string, changes: BoreLogChanges): void {
+  updateBoreLog(
+    boreLogId: string,
+    changes: BoreLogChanges,
+    crossingAnchor: CrossingAnchor = "distance",
+  ): void {
     const { database, records, preferences } = this.store;
     database.runInTransaction(() => {
+      if (changes.startStationFt !== undefined && crossingAnchor === "station") {
+        this.preserveCrossingStations(boreLogId, changes.startStationFt ?? 0);
+      }
       const { projectId } = records.updateRecord("boreLog", boreLogId, changes);
       if (changes.rodLengthFt !== undefined) {
         preferences.setValue(
@@ -141,6 +154,17 @@ export class BoreLogRepository extends Repository {
 
   setAutomaticGpsEnabled(boreLogId: string, isEnabled: boolean): void {
     this.store.preferences.setValue(getAutomaticGpsKey(boreLogId), isEnabled);
+  }
+
+  /** Call before storing `newStartStationFt`. A crossing before that station moves to the entry. */
+  private preserveCrossingStations(boreLogId: string, newStartStationFt: number): void {
+    const { records } = this.store;
+    const oldStartStationFt = records.getRecord("boreLog", boreLogId)?.startStationFt ?? 0;
+    for (const crossing of records.listByParent("crossing", boreLogId)) {
+      const stationFt = oldStartStationFt + crossing.distanceFt;
+      const distanceFt = Math.max(0, roundTo(stationFt - newStartStationFt, 7));
+      records.updateRecord("crossing", crossing.id, { distanceFt });
+    }
   }
 
   private getProjectDistanceUnit(projectId: string): "ft" | "m" {

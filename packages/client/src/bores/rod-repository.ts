@@ -3,6 +3,7 @@ import {
   createAppendSortKey,
   createSortKeyBetween,
   numberRods,
+  type GroundType,
   type NumberedRod,
   type Rod,
 } from "@rodbook/domain";
@@ -12,6 +13,12 @@ import { Repository } from "../records/repository";
 export type RodFields = Partial<
   Pick<Rod, "depthIn" | "pitchPct" | "notes" | "lengthFt" | "offsetIn" | "groundType">
 >;
+
+/** A ground type that a surviving rod must store once the rod that it inherits from is deleted. */
+export interface GroundTypeTransfer {
+  rodId: string;
+  groundType: GroundType;
+}
 
 export class RodRepository extends Repository {
   /** Returns the bore's live rods, numbered 1..n. */
@@ -35,7 +42,10 @@ export class RodRepository extends Repository {
     return this.createRod(boreLogId, rodId, sortKey, fields);
   }
 
-  /** Inserts a rod directly before `nextRodId`, also if that rod has since been deleted. */
+  /**
+   * Inserts a rod directly before `nextRodId`, also if that rod has since been deleted. It takes
+   * that rod's `capturedAt`, so that it counts on the day it was drilled.
+   */
   insertRodBefore(nextRodId: string, fields: RodFields): Rod {
     const { database, records, generateId } = this.store;
     const nextRod = records.getRecord("rod", nextRodId);
@@ -48,7 +58,11 @@ export class RodRepository extends Repository {
     const rodId = generateId();
     return database.runInTransaction(() => {
       const sortKey = this.allocateSortKey(rods, rods.indexOf(nextRod), rodId);
-      return this.createRod(nextRod.boreLogId, rodId, sortKey, fields);
+      return this.createRod(nextRod.boreLogId, rodId, sortKey, {
+        ...fields,
+        capturedAt: nextRod.capturedAt,
+        isInserted: true,
+      });
     });
   }
 
@@ -67,15 +81,54 @@ export class RodRepository extends Repository {
       .map(({ id }) => id);
   }
 
+  /** Returns the transfers that `deleteRods` would make for `rodIds`, which are of one bore. */
+  listGroundTypeTransfers(rodIds: readonly string[]): GroundTypeTransfer[] {
+    const firstRod = rodIds.length > 0 ? this.store.records.getRecord("rod", rodIds[0]) : null;
+    if (!firstRod) return [];
+
+    const deletedIds = new Set(rodIds);
+    const transfers: GroundTypeTransfer[] = [];
+    let groundType: GroundType | null = null;
+    for (const rod of this.listRods(firstRod.boreLogId)) {
+      if (deletedIds.has(rod.id)) {
+        groundType = rod.groundType ?? groundType;
+      } else {
+        if (groundType && rod.groundType === null) transfers.push({ rodId: rod.id, groundType });
+        groundType = null;
+      }
+    }
+    return transfers;
+  }
+
+  /** Deletes rods of one bore. Every other rod keeps its effective ground type. */
   deleteRods(rodIds: readonly string[]): void {
-    this.store.records.deleteRecords("rod", rodIds);
+    const { database, records } = this.store;
+    database.runInTransaction(() => {
+      for (const { rodId, groundType } of this.listGroundTypeTransfers(rodIds)) {
+        records.updateRecord("rod", rodId, { groundType });
+      }
+      records.deleteRecords("rod", rodIds);
+    });
   }
 
-  restoreRods(rodIds: readonly string[]): void {
-    this.store.records.restoreRecords("rod", rodIds);
+  /** Also reverts the deletion's `transfers`, so that an earlier signature is valid again. */
+  restoreRods(rodIds: readonly string[], transfers: readonly GroundTypeTransfer[] = []): void {
+    const { database, records } = this.store;
+    database.runInTransaction(() => {
+      records.restoreRecords("rod", rodIds);
+      for (const { rodId, groundType } of transfers) {
+        const isUnchanged = records.getRecord("rod", rodId)?.groundType === groundType;
+        if (isUnchanged) records.updateRecord("rod", rodId, { groundType: null });
+      }
+    });
   }
 
-  private createRod(boreLogId: string, rodId: string, sortKey: string, fields: RodFields): Rod {
+  private createRod(
+    boreLogId: string,
+    rodId: string,
+    sortKey: string,
+    fields: RodFields & Partial<Pick<Rod, "capturedAt" | "isInserted">>,
+  ): Rod {
     const { records, clock, deviceId } = this.store;
     const boreLog = records.getRecord("boreLog", boreLogId);
     if (!boreLog) throw new Error(`Cannot add a rod to boreLog ${boreLogId}: no such record`);

@@ -2,6 +2,7 @@ import type { AnalyzedCrossing, BoreLog, Crossing, EntityFields } from "@rodbook
 
 import { BoreLogRepository } from "../bores";
 import { Repository } from "../records/repository";
+import { getWorkTimestamps } from "../site-records/work-timestamps";
 
 /** A crossing's bore and utility never change. */
 export type CrossingChanges = Partial<Pick<Crossing, "distanceFt" | "depthIn" | "potholed">>;
@@ -31,12 +32,17 @@ export class CrossingRepository extends Repository {
       .filter(({ utility }) => utility.id === utilityId);
   }
 
-  createCrossing(fields: EntityFields<"crossing">): Crossing {
-    return this.store.records.createRecord("crossing", this.store.generateId(), fields);
+  createCrossing(fields: Omit<EntityFields<"crossing">, "potholedAt">): Crossing {
+    const { records, clock, generateId } = this.store;
+    const timestamps = getWorkTimestamps(null, fields, clock.getTimestamp());
+    return records.createRecord("crossing", generateId(), { ...fields, ...timestamps });
   }
 
   updateCrossing(crossingId: string, changes: CrossingChanges): void {
-    this.store.records.updateRecord("crossing", crossingId, changes);
+    const { records, clock } = this.store;
+    const storedCrossing = records.getRecord("crossing", crossingId);
+    const timestamps = getWorkTimestamps(storedCrossing, changes, clock.getTimestamp());
+    records.updateRecord("crossing", crossingId, { ...changes, ...timestamps });
   }
 
   deleteCrossing(crossingId: string): void {

@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   buildProjectSnapshot,
+  listPotholeSites,
   parseCalendarDate,
   readRecord,
   type EntityFields,
@@ -9,6 +10,7 @@ import {
 } from "@rodbook/domain";
 
 import { DRILLED_FT, DRILLED_FT_IN_PERIOD, WITH_PROJECT_BORES } from "../bores/footage-sql";
+import { listCountedCrossings } from "../crossings/counted-crossings";
 import { Repository } from "../records/repository";
 
 export type ProjectSettings = Omit<
@@ -27,11 +29,11 @@ export interface ProjectSummary extends ProjectWithRole {
   pendingCount: number;
 }
 
-/** Footage excludes abandoned bores. */
+/** Every total excludes abandoned bores. */
 export interface ProjectTotals {
   drilledFt: number;
   todayDrilledFt: number;
-  utilityCount: number;
+  potholeSiteCount: number;
   potholedCount: number;
 }
 
@@ -89,10 +91,11 @@ export class ProjectRepository extends Repository {
       [project.id, startTime.toISOString(), endTime.toISOString()],
     );
     const utilities = records.listByProject("utility", project.id);
+    const sites = listPotholeSites(utilities, listCountedCrossings(records, project.id));
     return {
       ...footage,
-      utilityCount: utilities.length,
-      potholedCount: utilities.filter((utility) => utility.potholed).length,
+      potholeSiteCount: sites.length,
+      potholedCount: sites.filter(({ potholedAt }) => potholedAt !== null).length,
     };
   }
 

@@ -3,6 +3,7 @@ import type { EntityFields, EntityRecord, PhotoParentType } from "@rodbook/domai
 import { PhotoRepository, type PhotoDraft } from "../photos";
 import { Repository } from "../records/repository";
 import { WaypointRepository, type LocationChange } from "../waypoints";
+import { getWorkTimestamps } from "./work-timestamps";
 
 /** The `parentType` by which photos and waypoints refer to each site entity. */
 export const SITE_PARENT_TYPES = {
@@ -25,7 +26,7 @@ interface Attachments {
 }
 
 export type SiteRecordInput<E extends SiteEntity> = Attachments &
-  Omit<EntityFields<E>, "projectId" | "createdAt">;
+  Omit<EntityFields<E>, "projectId" | "createdAt" | "potholedAt" | "completedAt">;
 
 function getSortKey(record: SiteRecord): string {
   const date = "date" in record ? record.date : (record.createdAt ?? record.updatedAt);
@@ -55,7 +56,8 @@ export class SiteRecordRepository extends Repository {
     const recordId = generateId();
     // A traffic plan has its own date instead.
     const createdAt = entity === "trafficPlan" ? undefined : clock.getTimestamp();
-    const recordFields: object = { ...fields, projectId, createdAt };
+    const timestamps = getWorkTimestamps(null, fields, clock.getTimestamp());
+    const recordFields: object = { ...fields, ...timestamps, projectId, createdAt };
     database.runInTransaction(() => {
       const record = records.createRecord(entity, recordId, recordFields as EntityFields<E>);
       this.saveAttachments(entity, record, { location, photos });
@@ -69,10 +71,15 @@ export class SiteRecordRepository extends Repository {
     recordId: string,
     { location, photos, ...changes }: Partial<SiteRecordInput<E>>,
   ): void {
-    const { database, records } = this.store;
+    const { database, records, clock } = this.store;
     database.runInTransaction(() => {
       this.restoreRecord(entity, recordId);
-      const record = records.updateRecord<SiteEntity>(entity, recordId, changes);
+      const storedRecord = records.getRecord(entity, recordId);
+      const timestamps = getWorkTimestamps(storedRecord, changes, clock.getTimestamp());
+      const record = records.updateRecord<SiteEntity>(entity, recordId, {
+        ...changes,
+        ...timestamps,
+      });
       this.saveAttachments(entity, record, { location, photos });
     });
   }

@@ -67,9 +67,7 @@ test.each([
   ["Dec 18", new Date(2026, 11, 18)],
   ["Jan 8, 2026", new Date(2026, 0, 8)],
 ])("formats a relative timestamp as %s", (expectedText, instant) => {
-  const nowMs = new Date(2027, 0, 8, 12).getTime();
-
-  expect(formatRelativeTimestamp(instant.toISOString(), nowMs)).toBe(expectedText);
+  expect(formatRelativeTimestamp(instant.toISOString(), "2027-01-08")).toBe(expectedText);
 });
 
 test("formats a timestamp in local time", () => {

@@ -7,9 +7,13 @@ import type {
   Project,
   Utility,
 } from "../records";
-import { analyzeCrossings, type AnalyzedCrossing, type NextCrossing } from "./crossings";
+import { analyzeCrossings, type AnalyzedCrossing, type UpcomingCrossing } from "./crossings";
+import { findDepthOutliers } from "./depth-outliers";
 import { computeBoreProfile, type ProfilePoint } from "./profile";
 import { listRodHints, type RodHint } from "./rod-hints";
+
+/** Every crossing within this many rods of the head is upcoming. */
+const LOOKAHEAD_ROD_COUNT = 2;
 
 export interface BoreAnalysisInput {
   project: Pick<Project, "depthUnit" | "minDepthIn" | "maxPitchChangePct" | "minClearanceIn">;
@@ -20,6 +24,8 @@ export interface BoreAnalysisInput {
   crossings: readonly Crossing[];
   /** The live utilities of the project. */
   utilities: readonly Utility[];
+  /** The result of `selectCountedCrossings` for the project. Their utilities count as placed. */
+  projectCrossings?: readonly Crossing[];
 }
 
 export interface AnalyzedRod {
@@ -46,9 +52,15 @@ export interface BoreAnalysis {
   rods: AnalyzedRod[];
   /** In station order. */
   crossings: AnalyzedCrossing[];
-  nextCrossing: NextCrossing | null;
-  /** The utilities with alignment `crossing` that have no crossing on this bore. */
+  /** The nearest crossing ahead of the head, then the others within `LOOKAHEAD_ROD_COUNT` rods. */
+  upcomingCrossings: UpcomingCrossing[];
+  /** The utilities with alignment `crossing` that have a station on neither this bore nor another. */
   unplacedUtilities: Utility[];
+  /**
+   * The utilities that the profile warns of: `unplacedUtilities`, or all with alignment `crossing`
+   * if this bore has no crossing, so that it is not read as clear ground.
+   */
+  omittedUtilities: Utility[];
 }
 
 function findMaxMagnitude(values: readonly (number | null)[]): number | null {
@@ -77,39 +89,46 @@ function listEffectiveGroundTypes(rods: readonly NumberedRod[]): (GroundType | n
   return groundTypes;
 }
 
-function findNextCrossing(crossings: readonly AnalyzedCrossing[]): NextCrossing | null {
-  for (const crossing of crossings) {
-    if (crossing.clearance.kind === "notReached") {
-      return { ...crossing, distanceToGoFt: crossing.clearance.distanceToGoFt };
-    }
-  }
-  return null;
+function listUpcomingCrossings(
+  crossings: readonly AnalyzedCrossing[],
+  rodLengthFt: number,
+): UpcomingCrossing[] {
+  const lookaheadFt = LOOKAHEAD_ROD_COUNT * rodLengthFt;
+  return crossings
+    .flatMap((crossing) =>
+      crossing.clearance.kind === "notReached"
+        ? [{ ...crossing, distanceToGoFt: crossing.clearance.distanceToGoFt }]
+        : [],
+    )
+    .filter(({ distanceToGoFt }, index) => index === 0 || distanceToGoFt <= lookaheadFt);
 }
 
 function listUnplacedUtilities(
   utilities: readonly Utility[],
-  crossings: readonly AnalyzedCrossing[],
+  crossings: readonly Crossing[],
 ): Utility[] {
-  const crossedIds = new Set(crossings.map(({ utility }) => utility.id));
+  const crossedIds = new Set(crossings.map(({ utilityId }) => utilityId));
   return utilities.filter(({ id, alignment }) => alignment === "crossing" && !crossedIds.has(id));
 }
 
 /** Derives everything that the editor, the profile drawing and the reports show about one bore. */
 export function analyzeBore(input: BoreAnalysisInput): BoreAnalysis {
-  const { project, boreLog, rods, utilities } = input;
+  const { project, boreLog, rods, utilities, projectCrossings = [] } = input;
   const points = computeBoreProfile({ ...boreLog, rods });
-  const summary = summarizeBore(input, points);
-  const crossings = analyzeCrossings({ ...input, points, minClearanceIn: project.minClearanceIn });
-
-  const isDrilling = (boreLog.status ?? "drilling") === "drilling";
-  const remainingFt = isDrilling ? Math.max(0, summary.distanceToGoFt ?? 0) : 0;
-  const hints = listRodHints({ project, rods, points, remainingFt });
+  const outliers = findDepthOutliers(rods, points);
+  const { minClearanceIn } = project;
+  const crossings = analyzeCrossings({ ...input, points, outliers, minClearanceIn });
+  const unplacedUtilities = listUnplacedUtilities(utilities, [
+    ...crossings.map(({ crossing }) => crossing),
+    ...projectCrossings,
+  ]);
+  const hints = listRodHints({ project, boreLog, rods, points, outliers, crossings });
   const groundTypes = listEffectiveGroundTypes(rods);
 
   return {
     unit: project.depthUnit,
     startStationFt: boreLog.startStationFt ?? 0,
-    summary,
+    summary: summarizeBore(input, points),
     rods: rods.map((rod, index) => ({
       rod,
       point: points[index],
@@ -117,7 +136,9 @@ export function analyzeBore(input: BoreAnalysisInput): BoreAnalysis {
       hints: hints[index],
     })),
     crossings,
-    nextCrossing: findNextCrossing(crossings),
-    unplacedUtilities: listUnplacedUtilities(utilities, crossings),
+    upcomingCrossings: listUpcomingCrossings(crossings, boreLog.rodLengthFt),
+    unplacedUtilities,
+    omittedUtilities:
+      crossings.length > 0 ? unplacedUtilities : listUnplacedUtilities(utilities, []),
   };
 }

@@ -9,7 +9,7 @@ import {
   METERS_PER_FOOT,
   METERS_PER_INCH,
 } from "../units";
-import type { AnalyzedCrossing, MeasuredClearance, NextCrossing } from "./crossings";
+import type { AnalyzedCrossing, MeasuredClearance, UpcomingCrossing } from "./crossings";
 import { formatStation } from "./stations";
 import { TOLERANCE } from "./tolerance";
 
@@ -58,6 +58,8 @@ function describeOutcome(analyzedCrossing: AnalyzedCrossing, unit: DepthUnit): s
       return `Not reached, ${formatDistanceAhead(clearance.distanceToGoFt, unit)} to go`;
     case "unknown":
       return `Clearance unknown, no ${clearance.missingDepth} depth here`;
+    case "suspectDepth":
+      return `Clearance unknown, check the depth of rod ${clearance.rodNumber}`;
     case "overlap":
       return "No clearance, the bore overlaps this utility";
     default:
@@ -80,11 +82,29 @@ export function describeClearance(analyzedCrossing: AnalyzedCrossing, unit: Dept
   return analyzedCrossing.isViolation ? outcomeText : `${outcomeText} · potholed`;
 }
 
+/** Returns a rod's hint: `Gas at 0+45: 1′ 4″ under, less than the 2′ 0″ limit`. */
+export function describeViolation(analyzedCrossing: AnalyzedCrossing, unit: DepthUnit): string {
+  const isOverlap = analyzedCrossing.clearance.kind === "overlap";
+  const outcomeText = isOverlap ? "No clearance" : describeOutcome(analyzedCrossing, unit);
+  return `${describeCrossing(analyzedCrossing, unit)}: ${outcomeText}`;
+}
+
+/** Returns `Gas in 20 ft`. */
+export function describeCrossingDistance(
+  { utility, distanceToGoFt }: UpcomingCrossing,
+  unit: DepthUnit,
+): string {
+  return `${getLabel(UTILITY_TYPE_LABELS, utility.type)} in ${formatDistanceAhead(distanceToGoFt, unit)}`;
+}
+
 /** Returns the line shown while logging: `Gas in 20 ft, 3′ 0″ deep, not potholed`. */
-export function describeNextCrossing(nextCrossing: NextCrossing, unit: DepthUnit): string {
-  const { crossing, utility, depthIn, distanceToGoFt } = nextCrossing;
+export function describeUpcomingCrossing(
+  upcomingCrossing: UpcomingCrossing,
+  unit: DepthUnit,
+): string {
+  const { crossing, depthIn } = upcomingCrossing;
   return [
-    `${getLabel(UTILITY_TYPE_LABELS, utility.type)} in ${formatDistanceAhead(distanceToGoFt, unit)}`,
+    describeCrossingDistance(upcomingCrossing, unit),
     depthIn === null ? "depth unknown" : `${formatLength(depthIn, unit)} deep`,
     crossing.potholed ? "potholed" : "not potholed",
   ].join(", ");

@@ -7,7 +7,7 @@ export interface MeasuredClearance {
   kind: "over" | "under";
   /** Edge to edge; always positive. */
   clearanceIn: number;
-  /** True when a diameter is missing, so that the real clearance may be smaller. */
+  /** True when a diameter is missing or 0, so that the real clearance may be smaller. */
   isUpperBound: boolean;
 }
 
@@ -15,12 +15,15 @@ export type Clearance =
   | MeasuredClearance
   | { kind: "overlap" }
   | { kind: "unknown"; missingDepth: "bore" | "utility" }
+  | { kind: "suspectDepth"; rodNumber: number }
   | { kind: "notReached"; distanceToGoFt: number };
 
 export interface AnalyzedCrossing {
   crossing: Crossing;
   utility: Utility;
   stationFt: number;
+  /** The index of the rod that spans `stationFt`, or the rod count if none has reached it. */
+  rodIndex: number;
   /** To the utility's top: the crossing's own depth, else the utility's. */
   depthIn: number | null;
   clearance: Clearance;
@@ -29,14 +32,16 @@ export interface AnalyzedCrossing {
   isViolation: boolean;
 }
 
-/** The nearest crossing ahead of the drill head. */
-export type NextCrossing = AnalyzedCrossing & { distanceToGoFt: number };
+/** A crossing ahead of the drill head. */
+export type UpcomingCrossing = AnalyzedCrossing & { distanceToGoFt: number };
 
 export interface CrossingAnalysisInput {
   boreLog: Pick<BoreLog, "id" | "startStationFt" | "holeDiameterIn">;
   rods: readonly RodReading[];
   /** The result of `computeBoreProfile` for `rods`. */
   points: readonly ProfilePoint[];
+  /** The result of `findDepthOutliers` for `rods`. */
+  outliers: ReadonlyMap<number, number>;
   crossings: readonly Crossing[];
   utilities: readonly Utility[];
   minClearanceIn: number | null;
@@ -75,12 +80,13 @@ function interpolateBoreDepthIn(
   return startDepthIn + fraction * (endDepthIn - startDepthIn);
 }
 
+type CrossingPosition = Pick<AnalyzedCrossing, "stationFt" | "rodIndex" | "depthIn" | "utility">;
+
 function computeClearance(
   input: CrossingAnalysisInput,
-  { stationFt, depthIn, utility }: Pick<AnalyzedCrossing, "stationFt" | "depthIn" | "utility">,
+  { stationFt, rodIndex, depthIn, utility }: CrossingPosition,
 ): Clearance {
   const { boreLog, points } = input;
-  const rodIndex = findRodIndex(points, stationFt);
   if (rodIndex === points.length) {
     const headStationFt = points.at(-1)?.stationFt ?? boreLog.startStationFt ?? 0;
     return { kind: "notReached", distanceToGoFt: stationFt - headStationFt };
@@ -90,12 +96,12 @@ function computeClearance(
   const boreDepthIn = interpolateBoreDepthIn(input, rodIndex, stationFt);
   if (boreDepthIn === null) return { kind: "unknown", missingDepth: "bore" };
 
-  const isHoleDiameterMissing = boreLog.holeDiameterIn === null;
+  const isHoleDiameterMissing = !boreLog.holeDiameterIn;
   const holeRadiusIn = (boreLog.holeDiameterIn ?? 0) / 2;
 
   const underIn = boreDepthIn - holeRadiusIn - (depthIn + (utility.diameterIn ?? 0));
   if (isLessThan(0, underIn)) {
-    const isUpperBound = isHoleDiameterMissing || utility.diameterIn === null;
+    const isUpperBound = isHoleDiameterMissing || !utility.diameterIn;
     return { kind: "under", clearanceIn: underIn, isUpperBound };
   }
 
@@ -109,8 +115,32 @@ function computeClearance(
 
 function isClearanceViolation(clearance: Clearance, minClearanceIn: number | null): boolean {
   if (clearance.kind === "overlap") return true;
-  if (clearance.kind === "unknown" || clearance.kind === "notReached") return false;
+  if (!("clearanceIn" in clearance)) return false;
   return minClearanceIn !== null && isLessThan(clearance.clearanceIn, minClearanceIn);
+}
+
+/** Returns the index of a likely typo among the depths that `interpolateBoreDepthIn` reads. */
+function findSuspectRodIndex(
+  { points, outliers }: CrossingAnalysisInput,
+  { stationFt, rodIndex }: CrossingPosition,
+): number | undefined {
+  const isBetweenReadings = isLessThan(stationFt, points[rodIndex].stationFt);
+  const rodIndexes = isBetweenReadings ? [rodIndex - 1, rodIndex] : [rodIndex];
+  return rodIndexes.find((index) => outliers.has(index));
+}
+
+/** A likely typo can show a violation, but never a clearance that passes. */
+function assessClearance(
+  input: CrossingAnalysisInput,
+  position: CrossingPosition,
+): Pick<AnalyzedCrossing, "clearance" | "isViolation"> {
+  const clearance = computeClearance(input, position);
+  const isViolation = isClearanceViolation(clearance, input.minClearanceIn);
+  if (isViolation || !("clearanceIn" in clearance)) return { clearance, isViolation };
+
+  const suspectIndex = findSuspectRodIndex(input, position);
+  if (suspectIndex === undefined) return { clearance, isViolation };
+  return { clearance: { kind: "suspectDepth", rodNumber: suspectIndex + 1 }, isViolation };
 }
 
 /**
@@ -118,7 +148,7 @@ function isClearanceViolation(clearance: Clearance, minClearanceIn: number | nul
  * bores, and those whose utility is not in `utilities`, are omitted.
  */
 export function analyzeCrossings(input: CrossingAnalysisInput): AnalyzedCrossing[] {
-  const { boreLog, minClearanceIn } = input;
+  const { boreLog, points, minClearanceIn } = input;
   const utilitiesById = new Map(input.utilities.map((utility) => [utility.id, utility]));
 
   return input.crossings
@@ -128,9 +158,8 @@ export function analyzeCrossings(input: CrossingAnalysisInput): AnalyzedCrossing
 
       const stationFt = (boreLog.startStationFt ?? 0) + crossing.distanceFt;
       const depthIn = crossing.depthIn ?? utility.depthIn;
-      const clearance = computeClearance(input, { stationFt, depthIn, utility });
-      const isViolation = isClearanceViolation(clearance, minClearanceIn);
-      return [{ crossing, utility, stationFt, depthIn, clearance, minClearanceIn, isViolation }];
+      const position = { utility, stationFt, rodIndex: findRodIndex(points, stationFt), depthIn };
+      return [{ crossing, minClearanceIn, ...position, ...assessClearance(input, position) }];
     })
     .sort((left, right) => left.stationFt - right.stationFt);
 }

@@ -5,14 +5,15 @@ const MAX_LOGGING_GAP_MS = 30 * 60_000;
 
 /**
  * Returns the indexes of the rods logged while two devices were active: one device's rods lie
- * between two rods of another that are at most `MAX_LOGGING_GAP_MS` apart.
+ * between two rods of another that are at most `MAX_LOGGING_GAP_MS` apart. An inserted rod is
+ * ignored, since its `capturedAt` is not when its device was active.
  */
 export function findConcurrentRodIndexes(
-  rods: readonly Pick<Rod, "capturedAt" | "deviceId">[],
+  rods: readonly Pick<Rod, "capturedAt" | "deviceId" | "isInserted">[],
 ): Set<number> {
   const captures = rods
-    .flatMap(({ capturedAt, deviceId }, rodIndex) =>
-      deviceId ? [{ rodIndex, deviceId, timeMs: Date.parse(capturedAt) }] : [],
+    .flatMap(({ capturedAt, deviceId, isInserted }, rodIndex) =>
+      deviceId && !isInserted ? [{ rodIndex, deviceId, timeMs: Date.parse(capturedAt) }] : [],
     )
     .sort((left, right) => left.timeMs - right.timeMs);
 

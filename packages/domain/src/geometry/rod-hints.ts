@@ -1,6 +1,7 @@
-import type { Project, Rod } from "../records";
+import type { BoreLog, Project, Rod } from "../records";
 import { formatLength, formatNumber } from "../units";
-import { findDepthOutliers } from "./depth-outliers";
+import { describeViolation } from "./crossing-text";
+import type { AnalyzedCrossing } from "./crossings";
 import { findConcurrentRodIndexes } from "./device-overlap";
 import type { ProfilePoint } from "./profile";
 import { findShallowRodIndexes } from "./shallow-rods";
@@ -8,7 +9,7 @@ import { isLessThan } from "./tolerance";
 
 /** An advisory on one rod. A hint never blocks a save. */
 export interface RodHint {
-  kind: "likelyTypo" | "minDepth" | "pitchChange" | "deviceOverlap";
+  kind: "clearance" | "likelyTypo" | "minDepth" | "pitchChange" | "deviceOverlap";
   message: string;
 }
 
@@ -16,8 +17,10 @@ interface RodHintInput {
   project: Pick<Project, "depthUnit" | "minDepthIn" | "maxPitchChangePct">;
   rods: readonly Rod[];
   points: readonly ProfilePoint[];
-  /** The length still to be drilled, or 0 if the bore has ended or has no planned length. */
-  remainingFt: number;
+  boreLog: Pick<BoreLog, "status" | "plannedLengthFt">;
+  /** The result of `findDepthOutliers` for `rods`. */
+  outliers: ReadonlyMap<number, number>;
+  crossings: readonly AnalyzedCrossing[];
 }
 
 function describePitchChange(changePct: number, limitPct: number): string {
@@ -28,15 +31,20 @@ function describePitchChange(changePct: number, limitPct: number): string {
 }
 
 /** Returns the hints of each rod, in the order of `rods`. */
-export function listRodHints({ project, rods, points, remainingFt }: RodHintInput): RodHint[][] {
+export function listRodHints(input: RodHintInput): RodHint[][] {
+  const { project, boreLog, rods, points, outliers, crossings } = input;
   const { depthUnit, minDepthIn, maxPitchChangePct } = project;
-  const outliers = findDepthOutliers(rods, points);
   // An outlier is excluded so that it cannot end the entry run or the exit run.
-  const trustedDepthsIn = rods.map((rod, index) => (outliers.has(index) ? null : rod.depthIn));
-  const shallowIndexes = findShallowRodIndexes(trustedDepthsIn, minDepthIn ?? 0, remainingFt);
+  const depthsIn = rods.map((rod, index) => (outliers.has(index) ? null : rod.depthIn));
+  const shallowIndexes = findShallowRodIndexes({
+    boreLog,
+    depthsIn,
+    points,
+    minDepthIn: minDepthIn ?? 0,
+  });
   const concurrentIndexes = findConcurrentRodIndexes(rods);
 
-  return rods.map((rod, index) => {
+  const hintsByRod = rods.map((rod, index) => {
     const hints: RodHint[] = [];
 
     const trustedDepthIn = outliers.get(index);
@@ -59,4 +67,10 @@ export function listRodHints({ project, rods, points, remainingFt }: RodHintInpu
     }
     return hints;
   });
+
+  for (const crossing of crossings.filter(({ isViolation }) => isViolation)) {
+    const message = describeViolation(crossing, depthUnit);
+    hintsByRod[crossing.rodIndex].push({ kind: "clearance", message });
+  }
+  return hintsByRod;
 }

@@ -66,6 +66,8 @@ export const rodSchema = projectRecordSchema.extend({
   groundType: makeOptional(z.enum(GROUND_TYPES)),
   /** A random tag of the installation that logged the rod. */
   deviceId: makeOptional(shortTextSchema),
+  /** True if the rod was inserted before another, whose `capturedAt` it copies. */
+  isInserted: makeOptional(z.boolean()),
 });
 export type Rod = z.output<typeof rodSchema>;
 /** A rod with its 1-based rank among the live rods of its bore. */
@@ -74,10 +76,12 @@ export type NumberedRod = Rod & { number: number };
 export const crossingSchema = projectRecordSchema.extend({
   boreLogId: idSchema,
   utilityId: idSchema,
-  /** Measured from the bore's entry, so that a change of start station does not move it. */
+  /** Measured from the bore's entry; its station is this plus the bore's `startStationFt`. */
   distanceFt: distanceFtSchema,
   depthIn: makeOptional(depthInSchema),
   potholed: z.boolean(),
+  /** When `potholed` became true. */
+  potholedAt: makeOptional(timestampSchema),
 });
 export type Crossing = z.output<typeof crossingSchema>;
 

@@ -52,6 +52,8 @@ export const utilitySchema = siteRecordSchema.extend({
   affected: z.boolean(),
   identified: z.boolean(),
   potholed: z.boolean(),
+  /** When `potholed` became true. */
+  potholedAt: makeOptional(timestampSchema),
   notes: notesSchema,
 });
 export type Utility = z.output<typeof utilitySchema>;
@@ -87,6 +89,8 @@ export const restorationSchema = siteRecordSchema.extend({
   lengthIn: lengthInSchema,
   widthIn: lengthInSchema,
   status: z.enum(RESTORATION_STATUSES),
+  /** When `status` became `complete`. */
+  completedAt: makeOptional(timestampSchema),
   notes: notesSchema,
 });
 export type Restoration = z.output<typeof restorationSchema>;

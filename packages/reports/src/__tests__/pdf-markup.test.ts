@@ -15,6 +15,7 @@ import { wrapText } from "../pdf/layout/text";
 import { createSnapshot } from "./fixtures";
 
 const COMMON_INPUT = { companyName: "Prairie Boring", photoDataUris: new Map() };
+const THURSDAY = { firstDate: "2027-01-07", lastDate: "2027-01-07" };
 const FRIDAY = { firstDate: "2027-01-08", lastDate: "2027-01-08" };
 /** One minute on either side of local midnight. */
 const LATE_THURSDAY = new Date(2027, 0, 7, 23, 59).toISOString();
@@ -216,7 +217,17 @@ describe("close-out", () => {
   test("counts potholes and tie-ins", () => {
     const document = buildCloseOut({ utility: [{ potholed: true }, {}], tieIn: [{}, {}] });
 
-    expect(readText(document)).toContain("|Utilities potholed|1|Tie-ins|2|Tie-in length|20′ 0″|");
+    expect(readText(document)).toContain("|Potholes|1|Tie-ins|2|Tie-in length|20′ 0″|");
+  });
+
+  test("counts a line that was dug up on three bores as three potholes", () => {
+    const document = buildCloseOut({
+      boreLog: [{}, {}, {}],
+      utility: [{ potholed: true }],
+      crossing: ["boreLog-1", "boreLog-2", "boreLog-3"].map((boreLogId) => ({ boreLogId })),
+    });
+
+    expect(readText(document)).toContain("|Potholes|3|");
   });
 
   test("sums restoration area by surface and status", () => {
@@ -276,7 +287,7 @@ describe("close-out", () => {
     expect(listCloseOutPhotos(snapshot, { sections: ["bores"], dateRange: null })).toEqual([]);
   });
 
-  test("stays under 25 MB with 200 photos that each use their whole budget", () => {
+  test("stays under 15 MB with 200 photos that each use their whole budget", () => {
     const dataUri = `data:image/jpeg;base64,${Buffer.alloc(computePhotoBudget(200).maxSizeBytes, 255).toString("base64")}`;
     const photo = Array.from({ length: 200 }, (_, index) => ({ id: `photo-${index}` }));
     const photoDataUris = new Map(photo.map(({ id }) => [id, dataUri]));
@@ -284,7 +295,7 @@ describe("close-out", () => {
     const { html } = buildCloseOut({ boreLog: [{}], photo }, { photoDataUris }).printOptions;
 
     expect(html.match(/<img/g)).toHaveLength(200);
-    expect(Buffer.byteLength(html)).toBeLessThan(25_000_000);
+    expect(Buffer.byteLength(html)).toBeLessThan(15_000_000);
   });
 
   test("rejects a reversed date range", () => {
@@ -330,6 +341,37 @@ describe("daily report", () => {
     });
 
     expect(photos).toMatchObject([{ id: "photo-2" }]);
+  });
+
+  test.each([
+    [THURSDAY, "|Potholes|0|"],
+    [FRIDAY, "|Potholes|1|"],
+  ])("dates a utility's pothole by potholedAt: %j has %s", (dateRange, expectedText) => {
+    const utility = [{ createdAt: LATE_THURSDAY, potholed: true, potholedAt: EARLY_FRIDAY }];
+
+    expect(readText(buildCloseOut({ utility }, { dateRange }))).toContain(expectedText);
+  });
+
+  test.each([
+    ["counts a crossing potholed that day", {}, "|Potholes|1|"],
+    ["does not count a utility's earlier pothole again", { potholed: true }, "|Potholes|0|"],
+  ])("%s", (_title, utilityFields, expectedText) => {
+    const records = {
+      boreLog: [{}],
+      utility: [{ createdAt: LATE_THURSDAY, ...utilityFields }],
+      crossing: [{ potholedAt: EARLY_FRIDAY }],
+    };
+
+    expect(readText(buildCloseOut(records, { dateRange: FRIDAY }))).toContain(expectedText);
+  });
+
+  test.each([
+    [THURSDAY, "|Status|Pending|"],
+    [FRIDAY, "|Status|Complete|"],
+  ])("dates a completion by completedAt: %j has %s", (dateRange, expectedText) => {
+    const restoration = [{ createdAt: LATE_THURSDAY, completedAt: EARLY_FRIDAY }];
+
+    expect(readText(buildCloseOut({ restoration }, { dateRange }))).toContain(expectedText);
   });
 
   test("dates a form by createdAt, or else by updatedAt", () => {

@@ -31,7 +31,7 @@ export function listBoreColumns(unit: DepthUnit): DataColumn<BoreReport>[] {
     createDistanceColumn("Start station", unit, ({ analysis }) => analysis.startStationFt),
     createLengthColumn("Deepest", unit, ({ analysis }) => analysis.summary.maxDepthIn),
     ["Entry pitch (%)", ({ boreLog }) => boreLog.entryPitchPct],
-    createLengthColumn("Hole diameter", unit, ({ boreLog }) => boreLog.holeDiameterIn),
+    createLengthColumn("Hole diameter", unit, ({ boreLog }) => boreLog.holeDiameterIn || null),
     ["Offset reference", ({ boreLog }) => boreLog.offsetReference],
     ["Product", ({ boreLog }) => boreLog.product],
     ["Rig", ({ boreLog }) => boreLog.rig],
@@ -62,6 +62,21 @@ export function listRodColumns(unit: DepthUnit): DataColumn<BoreChild<AnalyzedRo
   ];
 }
 
+function getExactClearanceIn({ clearance }: AnalyzedCrossing): number | null {
+  if (clearance.kind === "overlap") return 0;
+  return "clearanceIn" in clearance && !clearance.isUpperBound ? clearance.clearanceIn : null;
+}
+
+function getClearanceUpperBoundIn({ clearance }: AnalyzedCrossing): number | null {
+  return "clearanceIn" in clearance && clearance.isUpperBound ? clearance.clearanceIn : null;
+}
+
+/** Returns null if the readings can neither show a violation nor exclude one. */
+function getViolationFlag(crossing: AnalyzedCrossing): boolean | null {
+  if (crossing.isViolation) return true;
+  return getExactClearanceIn(crossing) === null ? null : false;
+}
+
 export function listCrossingColumns(unit: DepthUnit): DataColumn<BoreChild<AnalyzedCrossing>>[] {
   return [
     ["Bore", ({ boreLog }) => boreLog.name],
@@ -69,9 +84,9 @@ export function listCrossingColumns(unit: DepthUnit): DataColumn<BoreChild<Analy
     ["Owner", ({ utility }) => utility.owner],
     createDistanceColumn("Station", unit, ({ stationFt }) => stationFt),
     createLengthColumn("Depth", unit, ({ depthIn }) => depthIn),
-    createLengthColumn("Clearance", unit, ({ clearance }) =>
-      "clearanceIn" in clearance ? clearance.clearanceIn : null,
-    ),
+    createLengthColumn("Clearance", unit, getExactClearanceIn),
+    createLengthColumn("Clearance at most", unit, getClearanceUpperBoundIn),
+    ["Violation", getViolationFlag],
     ["Result", (crossing) => describeClearance(crossing, unit)],
     ["Potholed", ({ crossing }) => crossing.potholed],
     ["Bore ID", ({ boreLog }) => boreLog.id],

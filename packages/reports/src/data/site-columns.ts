@@ -29,7 +29,7 @@ export function listUtilityColumns(unit: DepthUnit): DataColumn<Utility>[] {
     ["Type", ({ type }) => getLabel(UTILITY_TYPE_LABELS, type)],
     ["Owner", ({ owner }) => owner],
     createLengthColumn("Depth", unit, ({ depthIn }) => depthIn),
-    createLengthColumn("Diameter", unit, ({ diameterIn }) => diameterIn),
+    createLengthColumn("Diameter", unit, ({ diameterIn }) => diameterIn || null),
     ["Alignment", ({ alignment }) => getLabel(UTILITY_ALIGNMENT_LABELS, alignment)],
     ["Exists", ({ exists }) => exists],
     ["Affected", ({ affected }) => affected],

@@ -120,7 +120,7 @@ export function createRodSection(
 }
 
 export function createCrossingSection(
-  { crossings, unplacedUtilities }: BoreAnalysis,
+  { crossings, omittedUtilities }: BoreAnalysis,
   { snapshot, unit, widthPx }: ReportContext,
 ): Section {
   const { minClearanceIn } = snapshot.project;
@@ -154,7 +154,7 @@ export function createCrossingSection(
     header,
     blocks: [
       ...appendFootnote(blocks, footnotes.filter(Boolean).join(" "), widthPx),
-      ...createNotes([["Not shown", describeUnplacedUtilities(unplacedUtilities.length)]], widthPx),
+      ...createNotes([["Not shown", describeUnplacedUtilities(omittedUtilities.length)]], widthPx),
     ],
   };
 }

@@ -2,7 +2,7 @@ import type { DateRange, Photo, ProjectSnapshot } from "@rodbook/domain";
 
 import { listBoreReports } from "../bore-reports";
 import { formatDateRange, formatIsoDateRange, isTimestampInRange } from "../date-range";
-import { selectSiteRecords, sortPhotos, type SiteRecords } from "../site-records";
+import { selectPotholes, selectSiteRecords, sortPhotos, type SiteRecords } from "../site-records";
 import { isAbandoned, selectBoreExcerpt, type BoreExcerpt } from "./bore-excerpt";
 import { createBoreChapter } from "./bore-log";
 import { createPlanSection } from "./drawing-sections";
@@ -13,7 +13,7 @@ import {
   type PdfDocument,
   type Section,
 } from "./layout";
-import { createQuantitySections } from "./quantities";
+import { createQuantitySections, type DatedWork } from "./quantities";
 import { createReportContext, type ProjectReportInput, type ReportContext } from "./report-context";
 import { createSiteFormSections } from "./site-forms";
 import { createLetterhead, createProjectBlocks } from "./title-block";
@@ -47,7 +47,7 @@ interface SelectedRecords {
   site: SiteRecords;
 }
 
-function selectByDate(snapshot: ProjectSnapshot, dateRange: DateRange | null): SelectedRecords {
+function selectByDate(snapshot: ProjectSnapshot, dateRange: DateRange | null): DatedWork {
   if (dateRange && dateRange.firstDate > dateRange.lastDate) {
     throw new RangeError(
       `dateRange.firstDate ${dateRange.firstDate} is after dateRange.lastDate ${dateRange.lastDate}`,
@@ -56,6 +56,7 @@ function selectByDate(snapshot: ProjectSnapshot, dateRange: DateRange | null): S
   return {
     bores: listBoreReports(snapshot).flatMap((bore) => selectBoreExcerpt(bore, dateRange) ?? []),
     site: selectSiteRecords(snapshot, dateRange),
+    potholeCount: selectPotholes(snapshot, dateRange).length,
   };
 }
 
@@ -100,7 +101,7 @@ function selectPhotos(
 
 /** Returns the quantities, which cover every dated record, whether or not its section is printed. */
 function createOverviewSections(
-  datedRecords: SelectedRecords,
+  datedRecords: DatedWork,
   sections: readonly CloseOutSection[],
   context: ReportContext,
 ): Section[] {
@@ -108,7 +109,7 @@ function createOverviewSections(
     return [{ blocks: createNotes([["Work", "No work recorded."]], context.widthPx) }];
   }
   if (!sections.includes("quantities")) return [];
-  return createQuantitySections(datedRecords.bores, datedRecords.site, context);
+  return createQuantitySections(datedRecords, context);
 }
 
 function createSitePlanSection(

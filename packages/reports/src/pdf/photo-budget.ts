@@ -1,5 +1,10 @@
-/** The share of a report's 25 MB that is for photos, as base64 text. */
-const MAX_TOTAL_BASE64_BYTES = 21_000_000;
+/**
+ * Android's WebView base64-encodes the markup into a data URL of at most 20 MiB. It drops a longer
+ * one, and expo-print then never settles.
+ */
+export const MAX_MARKUP_BYTES = 15_000_000;
+/** The share of `MAX_MARKUP_BYTES` that is for photos, as base64 text. */
+const MAX_TOTAL_BASE64_BYTES = 12_000_000;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 /** 300 dpi at the printed width of a 4:3 photo. */
 const MAX_EDGE_PX = 1_000;
@@ -17,7 +22,7 @@ export interface PhotoBudget {
   maxSizeBytes: number;
 }
 
-/** Returns how to encode each of `photoCount` photos so that the markup stays under 25 MB. */
+/** Returns how to encode each of `photoCount` photos to stay under `MAX_MARKUP_BYTES`. */
 export function computePhotoBudget(photoCount: number): PhotoBudget {
   const maxSizeBytes = Math.floor(
     (MAX_TOTAL_BASE64_BYTES * BYTES_PER_BASE64_CHARACTER) / Math.max(photoCount, 1),

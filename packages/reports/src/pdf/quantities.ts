@@ -16,6 +16,13 @@ import { isAbandoned, sumDrilledFt, type BoreExcerpt } from "./bore-excerpt";
 import { createFieldGrid, createTable, type Field, type Section, type TableColumn } from "./layout";
 import type { ReportContext } from "./report-context";
 
+/** The work within a report's date range. */
+export interface DatedWork {
+  bores: BoreExcerpt[];
+  site: SiteRecords;
+  potholeCount: number;
+}
+
 function formatFootage(bores: readonly BoreExcerpt[], { unit }: ReportContext): string {
   return formatDistance(sumBy(bores, sumDrilledFt), unit);
 }
@@ -29,17 +36,13 @@ function formatArea(restorations: readonly Restoration[], { unit }: ReportContex
   return `${formatNumber(area)} ${getAreaUnit(unit)}`;
 }
 
-function listTotals(
-  bores: readonly BoreExcerpt[],
-  site: SiteRecords,
-  context: ReportContext,
-): Field[] {
-  const { utility, tieIn, vaultInspection, restoration } = site;
+function listTotals({ bores, site, potholeCount }: DatedWork, context: ReportContext): Field[] {
+  const { tieIn, vaultInspection, restoration } = site;
   const tieInLengthIn = sumBy(tieIn, ({ lengthIn }) => lengthIn);
   return [
     ["Total drilled", formatFootage(bores, context)],
     ["Bores", formatNumber(bores.length)],
-    ["Utilities potholed", formatNumber(utility.filter(({ potholed }) => potholed).length)],
+    ["Potholes", formatNumber(potholeCount)],
     ["Tie-ins", formatNumber(tieIn.length)],
     ["Tie-in length", tieIn.length > 0 ? formatLength(tieInLengthIn, context.unit) : null],
     ["Vaults inspected", vaultInspection.length > 0 ? formatNumber(vaultInspection.length) : null],
@@ -140,21 +143,18 @@ function createRestorationTable(
 }
 
 /** Returns the pay quantities. Abandoned bores are listed separately and count toward no total. */
-export function createQuantitySections(
-  bores: readonly BoreExcerpt[],
-  site: SiteRecords,
-  context: ReportContext,
-): Section[] {
-  const countedBores = bores.filter((bore) => !isAbandoned(bore));
-  const abandonedBores = bores.filter(isAbandoned);
+export function createQuantitySections(work: DatedWork, context: ReportContext): Section[] {
+  const countedBores = work.bores.filter((bore) => !isAbandoned(bore));
+  const abandonedBores = work.bores.filter(isAbandoned);
+  const totals = listTotals({ ...work, bores: countedBores }, context);
   return [
     {
       title: "Quantities",
-      blocks: createFieldGrid(listTotals(countedBores, site, context), context.widthPx, "total"),
+      blocks: createFieldGrid(totals, context.widthPx, "total"),
     },
     createBoreTable("Footage by bore", countedBores, "Total", context),
     createGroundTable(countedBores, context),
     createBoreTable("Abandoned bores (not in the totals)", abandonedBores, "Not counted", context),
-    createRestorationTable(site.restoration, context),
+    createRestorationTable(work.site.restoration, context),
   ];
 }

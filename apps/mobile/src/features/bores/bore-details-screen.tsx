@@ -14,16 +14,18 @@ import { StationField } from "../../forms/station-field";
 import { TextField } from "../../forms/text-field";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
-import { boreFormSchema, getBoreFormValues } from "./bore-form";
-import { useBoreWithProject, type BoreWithProject } from "./use-bore-logs";
+import { createBoreFormSchema, getBoreFormValues } from "./bore-form";
+import { CrossingAnchorField } from "./components/crossing-anchor-field";
+import { useBoreAnalysis, useBoreWithProject, type AnalyzedBore } from "./use-bore-logs";
 
-function BoreDetailsForm({ boreLog, project }: BoreWithProject): ReactNode {
+function BoreDetailsForm({ boreLog, project, analysis }: AnalyzedBore): ReactNode {
   const boreLogRepository = useRepository(BoreLogRepository);
   const form = useDraftForm({
     draftKey: `boreLog:${boreLog.id}`,
-    schema: boreFormSchema,
+    schema: createBoreFormSchema(analysis),
     initialValues: getBoreFormValues(boreLog, project.depthUnit),
-    onSave: (_details, changes) => boreLogRepository.updateBoreLog(boreLog.id, changes),
+    onSave: (_details, { crossingAnchor, ...changes }) =>
+      boreLogRepository.updateBoreLog(boreLog.id, changes, crossingAnchor ?? "distance"),
   });
   const { control } = form;
   return (
@@ -47,6 +49,7 @@ function BoreDetailsForm({ boreLog, project }: BoreWithProject): ReactNode {
       <FieldGroup title="Route" description="Optional.">
         <TextField control={control} name="street" label="Street" autoCapitalize="words" />
         <StationField control={control} name="startStationFt" label="Start station" />
+        <CrossingAnchorField control={control} analysis={analysis} />
         <LengthField
           control={control}
           name="plannedLengthFt"
@@ -93,5 +96,7 @@ function BoreDetailsForm({ boreLog, project }: BoreWithProject): ReactNode {
 
 export function BoreDetailsScreen({ boreLogId }: { boreLogId: string }): ReactNode {
   const bore = useBoreWithProject(boreLogId);
-  return bore ? <BoreDetailsForm {...bore} /> : <MissingRecordScreen noun="bore" />;
+  const analysis = useBoreAnalysis(boreLogId);
+  if (!bore || !analysis) return <MissingRecordScreen noun="bore" />;
+  return <BoreDetailsForm {...bore} analysis={analysis} />;
 }

@@ -14,7 +14,7 @@ import { createLengthFieldSchema } from "../../forms/field-schemas";
 import { stationFieldSchema, type StationInput } from "../../forms/station-input";
 
 /** A station is shown to 0.01 m, so the entry's own text can parse to this much before the entry. */
-const STATION_ROUNDING_FT = 0.02;
+export const STATION_ROUNDING_FT = 0.02;
 
 export interface CrossingFormValues {
   /** Empty until one is chosen. */

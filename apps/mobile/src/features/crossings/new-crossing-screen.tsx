@@ -15,7 +15,6 @@ import type { ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
-import { ChoiceField } from "../../forms/choice-field";
 import { ErrorBanner } from "../../forms/error-banner";
 import { FormScreen } from "../../forms/form-screen";
 import { createStationInput } from "../../forms/station-input";
@@ -25,6 +24,7 @@ import { useBoreLogs } from "../bores/use-bore-logs";
 import { useProject } from "../projects/use-projects";
 import { useSiteRecords } from "../site-records/use-site-records";
 import { CrossingFields } from "./components/crossing-fields";
+import { ParentField } from "./components/parent-field";
 import { createCrossingFormSchema, type CrossingParents } from "./crossing-form";
 
 const TITLE = "New crossing";
@@ -87,7 +87,7 @@ function NewCrossingForm({
   return (
     <FormScreen title={TITLE} form={form} banner={<ErrorBanner control={control} />}>
       {!params.boreLogId && (
-        <ChoiceField
+        <ParentField
           control={control}
           name="boreLogId"
           label="Bore"
@@ -96,7 +96,7 @@ function NewCrossingForm({
       )}
       {!params.utilityId && (
         <>
-          <ChoiceField
+          <ParentField
             control={control}
             name="utilityId"
             label="Utility"

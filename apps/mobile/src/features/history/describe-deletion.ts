@@ -49,6 +49,7 @@ export function describeHiddenWork(
 export function describeDeletion(
   store: AccountStore,
   recordId: string,
+  today: string,
 ): DeletionDescription | null {
   const record = store.recordTable.findRecord(recordId);
   if (!record) return null;
@@ -60,7 +61,7 @@ export function describeDeletion(
     photo: photos.find(({ file }) => file.uri),
     icon: getEntityName(record.entity).icon,
     detailsText: details.filter(Boolean).join(" · "),
-    timeText: `Deleted ${formatRelativeTimestamp(record.payload.updatedAt)}`,
+    timeText: `Deleted ${formatRelativeTimestamp(record.payload.updatedAt, today)}`,
     ancestorTitles: new RestoreRepository(store)
       .listDeletedAncestors(record)
       .map((ancestor) => describeRecord(store, ancestor).title),

@@ -35,6 +35,8 @@ function OwnerSettings({ project }: { project: Project }): ReactNode {
 
   function handleDeleted(): void {
     form.discardDraft();
+    // Each call pops one stack: first the screens that cover the tabs, then the tab's own.
+    router.dismissAll();
     router.dismissTo("/projects");
   }
 

@@ -9,6 +9,7 @@ import {
   buildTimesheetPdf,
   listBoreLogPhotos,
   listCloseOutPhotos,
+  MAX_MARKUP_BYTES,
   type CloseOutSelection,
   type ExportFile,
   type ExportFormat,
@@ -20,7 +21,7 @@ import {
 import type { OutgoingFile } from "../../platform/document/document-services";
 import { encodePhotos } from "./encode-photos";
 import type { ExportContext } from "./export-context";
-import { assertNotAborted, runStep } from "./export-errors";
+import { assertNotAborted, MarkupTooLargeError, runStep } from "./export-errors";
 
 /** The part of the progress bar that is full when rendering starts. */
 const RENDER_START_FRACTION = 0.8;
@@ -57,6 +58,8 @@ async function writePdf(
   { services, signal, onProgress }: ExportContext,
 ): Promise<OutgoingFile> {
   assertNotAborted(signal);
+  const sizeBytes = new TextEncoder().encode(printOptions.html).length;
+  if (sizeBytes > MAX_MARKUP_BYTES) throw new MarkupTooLargeError(sizeBytes);
   onProgress({ label: "Making the PDF", fraction: RENDER_START_FRACTION });
   const uri = await runStep("render", () => services.renderPdf(printOptions));
   return { uri, fileName, mimeType: "application/pdf" };

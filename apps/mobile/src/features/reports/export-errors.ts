@@ -1,4 +1,5 @@
 import { formatCount } from "@rodbook/domain";
+import { MAX_MARKUP_BYTES } from "@rodbook/reports";
 
 import { describeStorageError } from "../../state/describe-error";
 
@@ -28,6 +29,13 @@ export class UnreadablePhotosError extends Error {
   }
 }
 
+export class MarkupTooLargeError extends Error {
+  constructor(sizeBytes: number) {
+    super(`Markup of ${sizeBytes} bytes exceeds MAX_MARKUP_BYTES (${MAX_MARKUP_BYTES})`);
+    this.name = "MarkupTooLargeError";
+  }
+}
+
 /** Runs `action`, and records `step` in its error for `describeExportError`. */
 export async function runStep<Result>(
   step: ExportStep,
@@ -49,6 +57,9 @@ export function assertNotAborted(signal: AbortSignal): void {
 export function describeExportError(error: unknown): string {
   if (error instanceof UnreadablePhotosError) {
     return `${formatCount(error.photoIds.length, "photo")} could not be read and would print as an empty frame.`;
+  }
+  if (error instanceof MarkupTooLargeError) {
+    return "This report is too large for one PDF. In Export project, pick fewer days or sections, or leave out the photos.";
   }
   const stepMessage = error instanceof ExportStepError ? STEP_FAILURE_MESSAGES[error.step] : null;
   return (

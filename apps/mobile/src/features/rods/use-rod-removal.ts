@@ -16,9 +16,10 @@ export function useRodRemoval(keypadStore: KeypadStore): RodRemoval {
   const runUndoableWrite = useUndoableWrite();
 
   function deleteRods(rod: NumberedRod, rodIds: string[], message: string): void {
+    const transfers = rodRepository.listGroundTypeTransfers(rodIds);
     const isDeleted = runUndoableWrite({
       write: () => rodRepository.deleteRods(rodIds),
-      undo: () => rodRepository.restoreRods(rodIds),
+      undo: () => rodRepository.restoreRods(rodIds, transfers),
       message,
     });
     if (isDeleted && keypadStore.getState().selection?.rodId === rod.id)

@@ -1,8 +1,8 @@
 import {
   describeClearance,
   describeCrossing,
-  describeNextCrossing,
   describeUnplacedUtilities,
+  describeUpcomingCrossing,
 } from "../crossing-text";
 import { analyzeTestBore, createRodsAtDepths } from "./fixtures";
 
@@ -49,6 +49,16 @@ describe("clearance", () => {
       "no hole diameter",
       { boreLog: { holeDiameterIn: null } },
       "Bore passes at most 1′ 11″ under · potholed",
+    ],
+    [
+      "a hole diameter of 0",
+      { boreLog: { holeDiameterIn: 0 } },
+      "Bore passes at most 1′ 11″ under · potholed",
+    ],
+    [
+      "a utility diameter of 0",
+      { utility: { diameterIn: 0 } },
+      "Bore passes at most 2′ 0″ under · potholed",
     ],
     [
       "no utility diameter",
@@ -134,58 +144,110 @@ describe("clearance", () => {
   });
 });
 
+describe("clearance beside a likely typo in rod 4", () => {
+  test.each([
+    [35, "Clearance unknown, check the depth of rod 4 · potholed"],
+    [45, "Clearance unknown, check the depth of rod 4 · potholed"],
+    [30.01, "No clearance, the bore overlaps this utility"],
+    [50, "Bore passes 0′ 5″ under · potholed"],
+  ])("at %p ft reads %j", (distanceFt, expectedText) => {
+    const { crossings, unit } = analyzeTestBore({
+      boreLog: { holeDiameterIn: 6 },
+      rods: createRodsAtDepths([30, 48, 53, 540, 60, 55]),
+      crossings: [{ distanceFt }],
+      utilities: [{ depthIn: 48, diameterIn: 4 }],
+    });
+
+    expect(describeClearance(crossings[0], unit)).toBe(expectedText);
+  });
+});
+
+test("a violation is a hint on the rod that spans the crossing", () => {
+  const { rods } = analyzeExample({ project: { minClearanceIn: 24 } });
+
+  expect(rods.filter(({ hints }) => hints.length > 0)).toMatchObject([
+    {
+      rod: { number: 7 },
+      hints: [
+        { kind: "clearance", message: "Gas at 0+65: 1′ 8″ under, less than the 2′ 0″ limit" },
+      ],
+    },
+  ]);
+});
+
 test("titles a crossing with its station, counted from the start station", () => {
   const { crossings } = analyzeExample({ boreLog: { startStationFt: 150 } });
 
   expect(describeCrossing(crossings[0], "ft")).toBe("Gas at 2+15");
 });
 
-describe("next crossing", () => {
+describe("upcoming crossing", () => {
   test("is the nearest one ahead of the head", () => {
-    const { nextCrossing } = analyzeTestBore({
+    const { upcomingCrossings } = analyzeTestBore({
       rods: createRodsAtDepths([20]),
       crossings: [{ distanceFt: 80 }, { distanceFt: 30, potholed: false }, { distanceFt: 5 }],
       utilities: [{ depthIn: 36 }],
     });
 
-    expect(describeNextCrossing(nextCrossing, "ft_in")).toBe(
+    expect(describeUpcomingCrossing(upcomingCrossings[0], "ft_in")).toBe(
       "Gas in 20 ft, 3′ 0″ deep, not potholed",
     );
   });
 
   test("reads in meters in a metric project", () => {
-    const { nextCrossing } = analyzeExample({ crossing: { distanceFt: 100 } });
+    const { upcomingCrossings } = analyzeExample({ crossing: { distanceFt: 100 } });
 
-    expect(describeNextCrossing(nextCrossing, "m")).toBe("Gas in 9.1 m, 0.91 m deep, potholed");
+    expect(describeUpcomingCrossing(upcomingCrossings[0], "m")).toBe(
+      "Gas in 9.1 m, 0.91 m deep, potholed",
+    );
   });
 
   test("says when its depth is unknown", () => {
-    const { nextCrossing } = analyzeExample({
+    const { upcomingCrossings } = analyzeExample({
       crossing: { distanceFt: 90 },
       utility: { depthIn: null },
     });
 
-    expect(describeNextCrossing(nextCrossing, "ft")).toBe("Gas in 20 ft, depth unknown, potholed");
+    expect(describeUpcomingCrossing(upcomingCrossings[0], "ft")).toBe(
+      "Gas in 20 ft, depth unknown, potholed",
+    );
   });
 
-  test("is null when every crossing is behind the head", () => {
-    expect(analyzeExample().nextCrossing).toBeNull();
+  test("is absent when every crossing is behind the head", () => {
+    expect(analyzeExample().upcomingCrossings).toEqual([]);
+  });
+
+  test("is followed by the others within two rods of the head", () => {
+    const { upcomingCrossings } = analyzeTestBore({
+      crossings: [{ distanceFt: 2 }, { distanceFt: 5 }, { distanceFt: 21 }],
+      utilities: [{}],
+    });
+
+    expect(upcomingCrossings.map(({ distanceToGoFt }) => distanceToGoFt)).toEqual([2, 5]);
   });
 });
 
 describe("unplaced utilities", () => {
-  test("are the crossing utilities with no crossing on this bore", () => {
-    const { unplacedUtilities } = analyzeTestBore({
-      crossings: [{ distanceFt: 5 }, { utilityId: "water", boreLogId: "other", distanceFt: 5 }],
-      utilities: [
-        { id: "gas" },
-        { id: "water" },
-        { id: "sewer" },
-        { id: "fiber", alignment: "parallel" },
-      ],
-    });
+  const input = {
+    projectCrossings: [{ utilityId: "water", boreLogId: "other" }],
+    utilities: [
+      { id: "gas" },
+      { id: "water" },
+      { id: "sewer" },
+      { id: "fiber", alignment: "parallel" },
+    ],
+  };
 
-    expect(unplacedUtilities.map((utility) => utility.id)).toEqual(["water", "sewer"]);
+  test("are the crossing utilities with no station on any bore", () => {
+    const { unplacedUtilities } = analyzeTestBore({ ...input, crossings: [{ distanceFt: 5 }] });
+
+    expect(unplacedUtilities.map((utility) => utility.id)).toEqual(["sewer"]);
+  });
+
+  test("a profile with no crossings also warns of those on other bores", () => {
+    const { omittedUtilities } = analyzeTestBore(input);
+
+    expect(omittedUtilities.map((utility) => utility.id)).toEqual(["gas", "water", "sewer"]);
   });
 
   test.each([

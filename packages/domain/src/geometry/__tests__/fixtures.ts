@@ -8,6 +8,7 @@ export function analyzeTestBore({
   rods = [],
   crossings = [],
   utilities = [],
+  projectCrossings = [],
 }) {
   return analyzeBore({
     project: readRecord("project", { depthUnit: "ft_in", ...project }),
@@ -16,6 +17,7 @@ export function analyzeTestBore({
     crossings: crossings.map((crossing) =>
       readRecord("crossing", { boreLogId: "bore", utilityId: "gas", potholed: true, ...crossing }),
     ),
+    projectCrossings,
     utilities: utilities.map((utility) =>
       readRecord("utility", { id: "gas", type: "gas", alignment: "crossing", ...utility }),
     ),

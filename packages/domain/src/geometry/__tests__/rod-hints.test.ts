@@ -22,10 +22,15 @@ describe("minimum depth", () => {
     ["continues the entry run across a blank", [12, null, 30, 48], []],
     ["continues the entry run across a typo", [12, 540, 30, 48], []],
     ["skips rods at the surface after the exit", [12, 48, 20, 0, 0], []],
+    ["ends both runs where the slope flattens", [20, 21, 22, 23, 22, 21, 0], [2, 3, 4, 5]],
+    ["flags the deepest rod of a bore that never reaches the minimum", [12, 30, 12, 0], [2]],
   ])("%s", (_title, depthsIn, expectedRodNumbers) => {
+    const boreLog = { status: "complete" };
     const rods = createRodsAtDepths(depthsIn);
 
-    expect(listFlaggedRodNumbers("minDepth", { project, rods })).toEqual(expectedRodNumbers);
+    expect(listFlaggedRodNumbers("minDepth", { project, boreLog, rods })).toEqual(
+      expectedRodNumbers,
+    );
   });
 
   test.each([
@@ -38,6 +43,16 @@ describe("minimum depth", () => {
     expect(listFlaggedRodNumbers("minDepth", { project, boreLog, rods })).toEqual(
       expectedRodNumbers,
     );
+  });
+
+  test.each([
+    ["flags the climb", [30, 54, 60, 50, 38, 32, 26], [6, 7]],
+    ["skips a climb that reached the surface", [30, 54, 30, 0], []],
+    ["skips an unfinished entry run", [12, 30], []],
+  ])("while drilling with no plan, %s", (_title, depthsIn, expectedRodNumbers) => {
+    const rods = createRodsAtDepths(depthsIn);
+
+    expect(listFlaggedRodNumbers("minDepth", { project, rods })).toEqual(expectedRodNumbers);
   });
 
   test("names the minimum", () => {
@@ -109,4 +124,14 @@ describe("device overlap", () => {
 
     expect(listFlaggedRodNumbers("deviceOverlap", { rods })).toEqual(expectedRodNumbers);
   });
+});
+
+test("a rod that another phone inserted is no device overlap", () => {
+  const rods = [
+    { deviceId: "a", capturedAt: "2027-01-08T09:00:00.000Z" },
+    { deviceId: "b", capturedAt: "2027-01-08T09:05:00.000Z", isInserted: true },
+    { deviceId: "a", capturedAt: "2027-01-08T09:05:00.000Z" },
+  ];
+
+  expect(listMessages({ rods })).toEqual([]);
 });

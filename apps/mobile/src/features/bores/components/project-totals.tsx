@@ -10,13 +10,15 @@ import { useToday } from "../../../state/use-today";
 export function ProjectTotals({ project }: { project: ProjectWithRole }): ReactNode {
   const projectRepository = useRepository(ProjectRepository);
   const today = useToday();
-  const { drilledFt, todayDrilledFt, potholedCount, utilityCount } = useFocusedQuery({
+  const { drilledFt, todayDrilledFt, potholedCount, potholeSiteCount } = useFocusedQuery({
     queryKey: ["projectTotals", project.id, today],
-    topics: ["boreLog", "rod", "utility"],
+    topics: ["boreLog", "rod", "utility", "crossing"],
     readData: () => projectRepository.getProjectTotals(project, today),
   });
   const potholedText =
-    utilityCount > 0 ? `${formatNumber(potholedCount)} of ${formatNumber(utilityCount)}` : NO_VALUE;
+    potholeSiteCount > 0
+      ? `${formatNumber(potholedCount)} of ${formatNumber(potholeSiteCount)}`
+      : NO_VALUE;
   return (
     <StatCard
       stats={[

@@ -4,6 +4,7 @@ import { IconButton, ListRow, ProgressBar } from "@rodbook/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useToday } from "../../../state/use-today";
 import { useTransferProgress } from "../../sync/use-transfer-progress";
 import { formatFileSize, formatFolderPath } from "../describe-documents";
 import { getFileIcon } from "../file-kinds";
@@ -25,9 +26,12 @@ interface FileRowProps {
 
 export function FileRow({ file, actions, projectName }: FileRowProps): ReactNode {
   const fraction = useTransferProgress(file.id);
+  const today = useToday();
   const isAbsent = file.state === "absent";
   const statusText =
-    file.state === "uploaded" ? formatRelativeTimestamp(file.updatedAt) : STATE_LABELS[file.state];
+    file.state === "uploaded"
+      ? formatRelativeTimestamp(file.updatedAt, today)
+      : STATE_LABELS[file.state];
   const descriptionLines = [
     `${formatFileSize(file.sizeBytes)} · ${statusText}`,
     "path" in file && `In ${formatFolderPath(file.path)}`,

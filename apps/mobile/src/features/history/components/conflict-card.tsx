@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { useAccount, useRepository } from "../../../state/account-context";
 import { useLocalQuery } from "../../../state/use-local-query";
 import { useUndoableWrite } from "../../../state/use-local-write";
+import { useToday } from "../../../state/use-today";
 import { describeConflict } from "../describe-conflict";
 import { useRestore } from "../use-restore";
 
@@ -27,11 +28,12 @@ function VersionSection({
   recordTitle,
   onKeep,
 }: VersionSectionProps): ReactNode {
+  const today = useToday();
   return (
     <View className="flex-row flex-wrap items-center justify-end pr-1 pl-4">
       <View accessible className="shrink grow py-3">
         <Text variant="label" color="muted-foreground">
-          {`${heading} · ${formatRelativeTimestamp(payload.updatedAt)}`}
+          {`${heading} · ${formatRelativeTimestamp(payload.updatedAt, today)}`}
         </Text>
         {payload.deleted ? (
           <Text variant="strong" color="destructive">

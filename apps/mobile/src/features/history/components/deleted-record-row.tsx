@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useAccount } from "../../../state/account-context";
 import { useLocalQuery } from "../../../state/use-local-query";
+import { useToday } from "../../../state/use-today";
 import { RowThumbnail } from "../../photos/row-thumbnail";
 import { describeDeletion } from "../describe-deletion";
 import { useRestore } from "../use-restore";
@@ -13,10 +14,11 @@ export function DeletedRecordRow({ recordId }: { recordId: string }): ReactNode 
   const { store } = useAccount();
   const { restoreRecord } = useRestore();
   const [isConfirming, setIsConfirming] = useState(false);
+  const today = useToday();
   const deletion = useLocalQuery({
-    queryKey: ["deletion", recordId],
+    queryKey: ["deletion", recordId, today],
     topics: ENTITIES,
-    readData: () => describeDeletion(store, recordId),
+    readData: () => describeDeletion(store, recordId, today),
   });
   if (!deletion) return null;
 

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useAccount } from "../../../state/account-context";
+import { useToday } from "../../../state/use-today";
 import { getEntityName } from "../../records/entity-names";
 import { isOwnerRequired } from "../describe-deletion";
 import { useOwnerAdvice } from "../use-record-history";
@@ -26,6 +27,7 @@ function OwnerRequiredState({ projectId }: { projectId: string }): ReactNode {
 export function DeletedRecordState({ record }: { record: SyncRecord }): ReactNode {
   const { store } = useAccount();
   const { restoreRecord } = useRestore();
+  const today = useToday();
   const { id, updatedAt } = record.payload;
   if (isOwnerRequired(store, record)) return <OwnerRequiredState projectId={id} />;
 
@@ -34,7 +36,7 @@ export function DeletedRecordState({ record }: { record: SyncRecord }): ReactNod
     <EmptyState
       icon="delete-restore"
       title={`This ${noun} was deleted`}
-      description={`Deleted ${formatRelativeTimestamp(updatedAt)}. Restoring brings back everything saved in it.`}
+      description={`Deleted ${formatRelativeTimestamp(updatedAt, today)}. Restoring brings back everything saved in it.`}
     >
       <Button label={`Restore ${noun}`} icon="restore" onPress={() => restoreRecord(id)} />
       <Button label="Go back" variant="card" onPress={router.back} />

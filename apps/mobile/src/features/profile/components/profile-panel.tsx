@@ -46,7 +46,7 @@ export function ProfilePanel({
   return (
     <ScrollScreen>
       <StatCard stats={listStats(analysis)} />
-      <UnplacedUtilitiesMessage utilityCount={analysis.unplacedUtilities.length} />
+      <UnplacedUtilitiesMessage utilityCount={analysis.omittedUtilities.length} />
       {isEmpty ? (
         <Card>
           <EmptyState

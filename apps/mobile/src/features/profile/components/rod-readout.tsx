@@ -43,8 +43,8 @@ export function RodReadout({ analyzedRod, unit, onEdit }: RodReadoutProps): Reac
           )
         }
       />
-      {hints.map(({ kind, message }) => (
-        <View key={kind} className="px-3 pb-3">
+      {hints.map(({ message }, index) => (
+        <View key={index} className="px-3 pb-3">
           <Message tone="warning" text={message} />
         </View>
       ))}

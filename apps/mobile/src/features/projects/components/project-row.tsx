@@ -4,14 +4,17 @@ import { Badge, ListRow } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useToday } from "../../../state/use-today";
+
 export function ProjectRow({ project }: { project: ProjectSummary }): ReactNode {
+  const today = useToday();
   const jobLine = [project.jobNumber && `Job ${project.jobNumber}`, project.client]
     .filter(Boolean)
     .join(" · ");
   const statusLine =
     project.role === "unassigned"
       ? "Read-only: no longer assigned"
-      : `Updated ${formatRelativeTimestamp(project.lastActivityAt)}`;
+      : `Updated ${formatRelativeTimestamp(project.lastActivityAt, today)}`;
   return (
     <ListRow
       title={project.name}

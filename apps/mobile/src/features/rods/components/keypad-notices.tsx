@@ -1,35 +1,37 @@
-import {
-  describeNextCrossing,
-  describeUnplacedUtilities,
-  getUtilityColorHex,
-  type AnalyzedRod,
-  type BoreAnalysis,
-} from "@rodbook/domain";
+import { getUtilityColorHex, type AnalyzedRod, type BoreAnalysis } from "@rodbook/domain";
 import { ColorDot, NoticeLine } from "@rodbook/ui";
 import type { ReactNode } from "react";
+
+import { listUtilityNotices, type UtilityNotice } from "../utility-notices";
+
+function UtilityNoticeLine({ notice }: { notice: UtilityNotice }): ReactNode {
+  const { text, isWarning, utilityType } = notice;
+  if (utilityType) {
+    return (
+      <NoticeLine
+        leading={<ColorDot colorHex={getUtilityColorHex(utilityType)} />}
+        color={isWarning ? "warning" : "foreground"}
+        text={text}
+      />
+    );
+  }
+  if (isWarning) return <NoticeLine icon="alert" color="warning" text={text} />;
+  return <NoticeLine icon="pipe" color="muted-foreground" text={text} />;
+}
 
 interface KeypadNoticesProps {
   analysis: BoreAnalysis;
   editedRod: AnalyzedRod | undefined;
 }
 
-/** Shows the hints of the rod being edited, or else what lies ahead of the drill head. */
+/** Shows the hints of the rod being edited, or else the utilities near the drill head. */
 export function KeypadNotices({ analysis, editedRod }: KeypadNoticesProps): ReactNode {
-  const { nextCrossing, unplacedUtilities, unit } = analysis;
   if (editedRod) {
-    return editedRod.hints.map(({ kind, message }) => (
-      <NoticeLine key={kind} icon="alert" color="warning" text={message} />
+    return editedRod.hints.map(({ message }, index) => (
+      <NoticeLine key={index} icon="alert" color="warning" text={message} />
     ));
   }
-  if (nextCrossing) {
-    return (
-      <NoticeLine
-        leading={<ColorDot colorHex={getUtilityColorHex(nextCrossing.utility.type)} />}
-        color={nextCrossing.crossing.potholed ? "foreground" : "warning"}
-        text={describeNextCrossing(nextCrossing, unit)}
-      />
-    );
-  }
-  const unplacedText = describeUnplacedUtilities(unplacedUtilities.length);
-  return unplacedText && <NoticeLine icon="pipe" color="muted-foreground" text={unplacedText} />;
+  return listUtilityNotices(analysis).map((notice, index) => (
+    <UtilityNoticeLine key={index} notice={notice} />
+  ));
 }

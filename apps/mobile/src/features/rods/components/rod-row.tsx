@@ -4,6 +4,7 @@ import {
   formatStation,
   type AnalyzedRod,
   type DepthUnit,
+  type RodHint,
 } from "@rodbook/domain";
 import { Icon, SwipeToDelete } from "@rodbook/ui";
 import type { ReactNode } from "react";
@@ -17,15 +18,21 @@ import { DenseText } from "./dense-text";
 import { RodHighlight } from "./rod-highlight";
 
 export const ROD_ROW_HEIGHT = 48;
+const DEPTH_HINT_KINDS: RodHint["kind"][] = ["clearance", "likelyTypo", "minDepth"];
 
-export function RodTableHeader(): ReactNode {
+export function RodTableHeader({ rodLengthText }: { rodLengthText: string }): ReactNode {
   return (
     <View className="h-7 flex-row items-center px-4">
       <DenseText color="muted-foreground" className="w-11 text-sm">
         #
       </DenseText>
-      <DenseText color="muted-foreground" className="flex-1 text-sm">
-        Station
+      <DenseText
+        color="muted-foreground"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="flex-1 pr-2 text-sm"
+      >
+        {`Station · ${rodLengthText} rods`}
       </DenseText>
       <DenseText color="muted-foreground" className="text-right text-sm">
         Depth
@@ -49,7 +56,7 @@ export function RodRow({ analyzedRod, unit, isWritable, keypadStore }: RodRowPro
   const isSelected = useKeypadState(keypadStore, (state) => state.selection?.rodId === rod.id);
   const { deleteRod } = useRodRemoval(keypadStore);
   const detailsText = listRodDetails(rod, unit).join(" · ");
-  const hasDepthHint = hints.some(({ kind }) => kind === "likelyTypo" || kind === "minDepth");
+  const hasDepthHint = hints.some(({ kind }) => DEPTH_HINT_KINDS.includes(kind));
   const hasPitchHint = hints.some(({ kind }) => kind === "pitchChange");
   return (
     <SwipeToDelete isEnabled={isWritable} onDelete={() => deleteRod(rod)}>

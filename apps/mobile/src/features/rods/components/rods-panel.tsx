@@ -41,6 +41,7 @@ export function RodsPanel({
       >
         <RodTable
           rods={analysis.rods}
+          rodLengthFt={boreLog.rodLengthFt}
           unit={project.depthUnit}
           isWritable={isWritable}
           keypadStore={keypadStore}

@@ -4,11 +4,13 @@ import type { ReactNode } from "react";
 
 import { useAccount } from "../../../state/account-context";
 import { useSessionState } from "../../../state/app-context";
+import { useToday } from "../../../state/use-today";
 import { SyncMessages } from "../../sync/components/sync-messages";
 import { useSyncStatus } from "../../sync/use-sync-status";
 
 export function SyncSection(): ReactNode {
   const { sync } = useAccount();
+  const today = useToday();
   const canSync = useSessionState().status === "signedIn";
   const { pendingCount, isSyncing, lastSyncedAt } = useSyncStatus();
   return (
@@ -23,7 +25,9 @@ export function SyncSection(): ReactNode {
               : "Everything is sent"
           }
           description={
-            lastSyncedAt ? `Last synced ${formatRelativeTimestamp(lastSyncedAt)}` : "Not synced yet"
+            lastSyncedAt
+              ? `Last synced ${formatRelativeTimestamp(lastSyncedAt, today)}`
+              : "Not synced yet"
           }
         />
         {canSync && (
