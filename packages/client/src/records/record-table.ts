@@ -1,6 +1,21 @@
 import { getParentId, getProjectId, type RecordPayload, type SyncRecord } from "@rodbook/domain";
 
 import type { LocalDatabase } from "../storage/local-database";
+import type { SqlValue } from "../storage/sql-connection";
+
+function listColumnValues(record: SyncRecord): SqlValue[] {
+  const { entity, payload } = record;
+  return [
+    payload.id,
+    entity,
+    getProjectId(record),
+    getParentId(record),
+    typeof payload.sortKey === "string" ? payload.sortKey : null,
+    payload.updatedAt,
+    Number(payload.deleted),
+    JSON.stringify(payload),
+  ];
+}
 
 /** Raw access to the `records` table. It neither validates nor queues what it writes. */
 export class RecordTable {
@@ -24,26 +39,22 @@ export class RecordTable {
   }
 
   putRecord(record: SyncRecord): void {
-    const { entity, payload } = record;
+    this.putRecords([record]);
+  }
+
+  /** Stores up to 4,000 records with one statement. */
+  putRecords(records: readonly SyncRecord[]): void {
+    if (records.length === 0) return;
     this.database.runStatement(
       `INSERT INTO records (id, entity, project_id, parent_id, sort_key, updated_at, deleted, payload)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+       VALUES ${records.map(() => "(?, ?, ?, ?, ?, ?, ?, ?)").join()}
        ON CONFLICT (id) DO UPDATE SET
          project_id = excluded.project_id, parent_id = excluded.parent_id,
          sort_key = excluded.sort_key, updated_at = excluded.updated_at,
          deleted = excluded.deleted, payload = excluded.payload`,
-      [
-        payload.id,
-        entity,
-        getProjectId(record),
-        getParentId(record),
-        typeof payload.sortKey === "string" ? payload.sortKey : null,
-        payload.updatedAt,
-        Number(payload.deleted),
-        JSON.stringify(payload),
-      ],
+      records.flatMap(listColumnValues),
     );
-    this.database.notifyChange(entity);
+    for (const { entity } of records) this.database.notifyChange(entity);
   }
 
   /** Removes the row of a record that the server never stored. */

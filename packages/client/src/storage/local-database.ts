@@ -22,6 +22,8 @@ export class LocalDatabase {
     }
     // FULL syncs the write-ahead log at each commit, so a confirmed save survives a power loss.
     connection.executeScript("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
+    // A statement that fires a trigger keeps a journal, which is otherwise a temporary file.
+    connection.executeScript("PRAGMA temp_store = MEMORY;");
     for (let version = schemaVersion; version < migrations.length; version++) {
       this.runInTransaction(() => {
         connection.executeScript(`${migrations[version]} PRAGMA user_version = ${version + 1};`);

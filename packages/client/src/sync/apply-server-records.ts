@@ -7,14 +7,10 @@ export function applyServerRecords(store: AccountStore, records: readonly SyncRe
   const { database, outbox, ownEdits, recordTable } = store;
   database.runInTransaction(() => {
     const pendingRecordIds = outbox.findPendingRecordIds(records.map(({ payload }) => payload.id));
-    for (const record of records) {
-      const { payload } = record;
-      if (pendingRecordIds.has(payload.id)) {
-        outbox.setServerPayload(payload);
-      } else {
-        recordTable.putRecord(record);
-        ownEdits.detectOverwrite(payload);
-      }
+    recordTable.putRecords(records.filter(({ payload }) => !pendingRecordIds.has(payload.id)));
+    for (const { payload } of records) {
+      if (pendingRecordIds.has(payload.id)) outbox.setServerPayload(payload);
+      else ownEdits.detectOverwrite(payload);
     }
   });
 }

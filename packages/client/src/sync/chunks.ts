@@ -1,8 +1,8 @@
 import type { LocalDatabase } from "../storage/local-database";
 
-const CHUNK_SIZE = 100;
+const CHUNK_SIZE = 200;
 /** A limit on time, not on rows, keeps the UI responsive on a slow phone too. */
-const TRANSACTION_BUDGET_MS = 12;
+const TRANSACTION_BUDGET_MS = 15;
 
 /** Calls `processChunk` on consecutive slices of `items`, in short transactions that let the UI run. */
 export async function processInChunks<Item>(

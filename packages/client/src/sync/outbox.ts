@@ -11,6 +11,7 @@ import { ID_LIST, type SqlValue } from "../storage/sql-connection";
 import { FAILED_ATTEMPT_COUNT } from "./backoff";
 
 export interface OutboxItem {
+  position: number;
   id: string;
   entity: string;
   recordId: string;
@@ -69,12 +70,12 @@ export class Outbox {
   }
 
   /** Returns up to `limit` items in queue order. Rejected items wait for the user and are skipped. */
-  listSendableItems(limit: number): OutboxItem[] {
+  listSendableItems(limit: number, afterPosition: number = 0): OutboxItem[] {
     return this.database.selectRows(
-      `SELECT id, entity, record_id AS recordId, op, payload AS payloadJson,
+      `SELECT position, id, entity, record_id AS recordId, op, payload AS payloadJson,
          base_updated_at AS baseUpdatedAt
-       FROM outbox WHERE rejection_code IS NULL ORDER BY position LIMIT ?`,
-      [limit],
+       FROM outbox WHERE position > ? AND rejection_code IS NULL ORDER BY position LIMIT ?`,
+      [afterPosition, limit],
     );
   }
 

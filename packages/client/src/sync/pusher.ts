@@ -1,9 +1,4 @@
-import {
-  MAX_PUSH_BYTES,
-  MAX_PUSH_ITEM_COUNT,
-  pushResponseSchema,
-  type SyncPosition,
-} from "@rodbook/domain";
+import { MAX_PUSH_BYTES, MAX_PUSH_ITEM_COUNT, pushResponseSchema } from "@rodbook/domain";
 
 import type { AccountStore } from "../account-store";
 import { ApiError } from "../api/api-error";
@@ -20,6 +15,13 @@ const MAX_BATCH_CHARACTERS = MAX_PUSH_BYTES / 3;
 const ITEM_ENVELOPE_CHARACTERS = 200;
 
 const replySchema = pushResponseSchema.required({ position: true });
+
+interface SentBatch {
+  itemResults: ItemResult[];
+  /** Whether the server has records to pull. */
+  hasMore: boolean;
+  lastPosition: number;
+}
 
 /** Returns the longest non-empty prefix of `items` that fits in one request. */
 function limitBatchSize(items: OutboxItem[]): OutboxItem[] {
@@ -49,25 +51,44 @@ export class Pusher {
   ) {}
 
   /**
-   * Sends batches until no sendable item is left, and throws at the first failed attempt. Returns
+   * Sends the outbox from start to end, and throws at the first failed attempt. Returns
    * whether the server said that there is nothing to pull.
    */
   async pushItems(): Promise<{ isUpToDate: boolean }> {
-    const { outbox } = this.store;
+    const { store } = this;
     let isUpToDate = false;
-    while (outbox.hasSendableItems()) {
-      const items = limitBatchSize(outbox.listSendableItems(this.batchLimit.value));
-      try {
-        isUpToDate = !(await this.pushBatch(items)).hasMore;
-        this.batchLimit.double();
-      } catch (error) {
-        this.handleBatchError(items, error);
-      }
+    let batch = await this.sendNextBatch(0);
+    while (batch) {
+      isUpToDate = !batch.hasMore;
+      // The server works on the next batch while this one's results are stored.
+      const nextBatch = this.sendNextBatch(batch.lastPosition);
+      const storedResults = processInChunks(store.database, batch.itemResults, (chunk) =>
+        applyPushResults(store, chunk),
+      );
+      await Promise.allSettled([nextBatch, storedResults]);
+      await storedResults;
+      batch = await nextBatch;
     }
     return { isUpToDate };
   }
 
-  private async pushBatch(items: OutboxItem[]): Promise<SyncPosition> {
+  /** Sends the first items after the outbox position `afterPosition`. Returns null if there are none. */
+  private async sendNextBatch(afterPosition: number): Promise<SentBatch | null> {
+    const items = limitBatchSize(
+      this.store.outbox.listSendableItems(this.batchLimit.value, afterPosition),
+    );
+    if (items.length === 0) return null;
+    try {
+      const batch = await this.sendBatch(items);
+      this.batchLimit.double();
+      return batch;
+    } catch (error) {
+      this.handleBatchError(items, error);
+      return this.sendNextBatch(afterPosition);
+    }
+  }
+
+  private async sendBatch(items: OutboxItem[]): Promise<SentBatch> {
     const { store } = this;
     store.outbox.markSending(items.map((item) => item.id));
     const { results, position, serverTime } = await this.api.sendRequest(
@@ -91,8 +112,11 @@ export class Pusher {
     if (position.isReset) startRecovery(store);
     // The cursor passes this batch only, and after a kill its remaining items are sent again.
     saveCursor(store, position.cursor);
-    await processInChunks(store.database, itemResults, (chunk) => applyPushResults(store, chunk));
-    return position;
+    return {
+      itemResults,
+      hasMore: position.hasMore,
+      lastPosition: items[items.length - 1].position,
+    };
   }
 
   /** Narrows down a batch that was refused as a whole; otherwise counts the attempt and rethrows. */
