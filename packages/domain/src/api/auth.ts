@@ -31,4 +31,3 @@ export const refreshResponseSchema = z.object({ sessionToken: tokenSchema });
 
 /** `refreshToken` identifies the device's session when its session token is no longer stored. */
 export const logoutRequestSchema = refreshRequestSchema.partial();
-export type LogoutRequest = z.output<typeof logoutRequestSchema>;

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 /** `code` is an open set: a newer server may add codes. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
-export type ApiErrorBody = z.output<typeof apiErrorSchema>;
 
 export const API_ERROR_CODES = [
   "invalid_request",

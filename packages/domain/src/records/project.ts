@@ -40,7 +40,6 @@ export type Project = z.output<typeof projectSchema>;
 
 /** Written by the server only. `deleted` means that the user was unassigned. */
 export const projectMemberSchema = projectRecordSchema.extend({ userId: idSchema });
-export type ProjectMember = z.output<typeof projectMemberSchema>;
 
 export const locateTicketSchema = projectRecordSchema
   .extend({
