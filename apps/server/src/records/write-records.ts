@@ -1,5 +1,5 @@
 import { getParentId } from "@rodbook/domain";
-import { eq, sql } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 
 import { runTransaction, type Database, type Queryable } from "../database/connection";
 import { companies } from "../database/schema";
@@ -48,29 +48,29 @@ function collapseActions(writes: readonly RecordWrite[]): RecordWrite["action"][
   return actions;
 }
 
-function serializeWrites(writes: readonly RecordWrite[]): string {
-  const actions = collapseActions(writes);
-  const rows = writes.map(({ record, version }, index) => {
-    const scope = getRecordScope(record);
-    const columnsJson = JSON.stringify({
-      ordinal: index + 1,
-      action: actions[index],
-      id: record.payload.id,
-      entity: record.entity,
-      project_id: scope.projectId,
-      owner_id: scope.ownerId,
-      is_private: scope.isPrivate,
-      parent_id: getParentId(record),
-      updated_at: record.payload.updatedAt,
-      deleted: record.payload.deleted,
-      user_id: version?.userId,
-      item_id: version?.itemId,
-      status: version?.status,
-    });
-    // Appends the payload as the object's last key, without serializing it again.
-    return `${columnsJson.slice(0, -1)},"payload":${record.payloadJson}}`;
-  });
-  return `[${rows.join(",")}]`;
+/** Returns `writes` as a table expression named `input`, with one parameter for each column. */
+function buildInputTable(writes: readonly RecordWrite[]): SQL {
+  const records = writes.map(({ record }) => record);
+  const scopes = records.map(getRecordScope);
+  // Serialized JSON has no line break, so the payloads are joined without escaping.
+  const payloadLines = records.map(({ payloadJson }) => payloadJson).join("\n");
+  return sql`
+    unnest(
+      ${sql.param(collapseActions(writes))}::text[],
+      ${sql.param(records.map(({ payload }) => payload.id))}::uuid[],
+      ${sql.param(records.map(({ entity }) => entity))}::text[],
+      ${sql.param(scopes.map(({ projectId }) => projectId))}::uuid[],
+      ${sql.param(scopes.map(({ ownerId }) => ownerId))}::uuid[],
+      ${sql.param(scopes.map(({ isPrivate }) => isPrivate))}::boolean[],
+      ${sql.param(records.map(getParentId))}::uuid[],
+      ${sql.param(records.map(({ payload }) => payload.updatedAt))}::timestamptz[],
+      ${sql.param(records.map(({ payload }) => payload.deleted))}::boolean[],
+      ${sql.param(writes.map(({ version }) => version?.userId))}::uuid[],
+      ${sql.param(writes.map(({ version }) => version?.itemId))}::text[],
+      ${sql.param(writes.map(({ version }) => version?.status))}::text[],
+      string_to_array(${payloadLines}, chr(10))
+    ) with ordinality as input (action, id, entity, project_id, owner_id, is_private, parent_id,
+      updated_at, deleted, user_id, item_id, status, payload_text, ordinal)`;
 }
 
 /** Advances the company's counter and stores `writes`, numbered in order, with one statement. */
@@ -86,12 +86,8 @@ export async function writeRecords(
       returning id as company_id, last_sequence - ${writes.length} as previous_sequence
     ), writes as (
       select input.*, company_id, previous_sequence + ordinal as sequence,
-        octet_length(payload::text) as payload_bytes
-      from counter, json_to_recordset(${serializeWrites(writes)}::json) as input (
-        ordinal integer, action text, id uuid, entity text, project_id uuid, owner_id uuid,
-        is_private boolean, parent_id uuid, updated_at timestamptz, deleted boolean,
-        user_id uuid, item_id text, status text, payload json
-      )
+        payload_text::json as payload, octet_length(payload_text) as payload_bytes
+      from counter, ${buildInputTable(writes)}
     ), inserted as (
       insert into records (id, company_id, sequence, entity, project_id, owner_id, is_private,
         parent_id, updated_at, deleted, payload, payload_bytes)
