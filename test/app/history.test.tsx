@@ -384,6 +384,7 @@ describe("record names", () => {
       "height",
       "id",
       "isAutomatic",
+      "isInserted",
       "mime",
       "ownerId",
       "parentId",

@@ -72,6 +72,8 @@ const FIELD_LABELS = new Map(
     accuracyM: "Accuracy",
     rodId: "Rod",
     capturedAt: "Captured",
+    potholedAt: "Potholed on",
+    completedAt: "Completed on",
     takenAt: "Taken",
     caption: "Caption",
     folderId: "Folder",

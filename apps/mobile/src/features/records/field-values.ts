@@ -82,6 +82,8 @@ function formatStringField(field: string, value: string): string {
     case "expiryDate":
       return formatCalendarDate(value);
     case "capturedAt":
+    case "potholedAt":
+    case "completedAt":
     case "takenAt":
       return formatTimestamp(value);
     case "start":
