@@ -1,7 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
-import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
@@ -9,6 +8,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { createTemporaryDatabase } from "./database";
 import { startDevApi } from "./dev-api";
 import { EXPO_ENVIRONMENT } from "./expo-environment";
+import { findFreePort } from "./free-port";
 
 const POLL_INTERVAL_MS = 250;
 
@@ -17,14 +17,6 @@ export interface PreviewServer {
   /** Lets a script sign in more often than the rate limit allows. */
   clearSignInAttempts(): Promise<unknown>;
   stop(): Promise<void>;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
 }
 
 function isAnswering(url: string): Promise<boolean> {

@@ -1,8 +1,9 @@
+import { ConflictRepository } from "@rodbook/client/history";
 import { ENTITIES, RECORD_SCHEMAS } from "@rodbook/domain";
 import { describeRecord } from "@rodbook/mobile/src/features/records/describe-record";
 import { getFieldLabel } from "@rodbook/mobile/src/features/records/field-labels";
 import { formatFieldValue } from "@rodbook/mobile/src/features/records/field-values";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFullProject } from "../acceptance/create-full-project";
 import {
@@ -24,7 +25,7 @@ async function createCrew() {
   const { phone: ownerPhone, user: owner } = await createSignedInPhone();
   const { projectId, boreLogId, rodIds } = createBoreFixture(ownerPhone, { depthsIn: [30] });
   await ownerPhone.syncNow();
-  const member = await createTestUser({ companyId: owner.companyId, name: "Lee Park" });
+  const member = await createTestUser({ companyId: owner.companyId, name: "Crew Locator" });
   await assignTestProject(projectId, member.id);
   const { phone: memberPhone } = await createSignedInPhone(member);
   return { ownerPhone, memberPhone, projectId, boreLogId, rodId: rodIds[0] };
@@ -50,7 +51,7 @@ describe("History", () => {
   test("says who changed a rod, and from what, in the project's unit", async () => {
     await openEditedRodHistory();
 
-    await expectText("Lee Park");
+    await expectText("Crew Locator");
     await expectText("Depth: 4′ 0″ (was 2′ 6″)");
   });
 
@@ -113,7 +114,7 @@ describe("History", () => {
     memberPhone.interceptRequest = null;
     await pressControls("Try again");
 
-    await expectText("Dana Ortiz");
+    await expectText("Crew Foreman");
   });
 
   test("loads a restored version into an open form, and keeps what was typed", async () => {
@@ -129,22 +130,48 @@ describe("History", () => {
     expect(await screen.findByDisplayValue("City")).toBeOnTheScreen();
     expect(screen.getByDisplayValue("By the curb")).toBeOnTheScreen();
   });
+
+  test("loads a restored version into an 811 ticket's form", async () => {
+    const { phone } = await createSignedInPhone();
+    const { projectId } = createBoreFixture(phone);
+    const { records, generateId } = phone.store;
+    const fields = {
+      projectId,
+      ticketNumber: "111",
+      startDate: "2027-01-08",
+      expiryDate: "2027-01-28",
+    };
+    const { id } = records.createRecord("locateTicket", generateId(), fields);
+    await phone.syncNow();
+    records.updateRecord("locateTicket", id, { ticketNumber: "222" });
+    await phone.openApp(`/tickets/${id}`);
+
+    await pressControls("History", /^Restore the version/);
+
+    expect(await screen.findByDisplayValue("111")).toBeOnTheScreen();
+  });
 });
 
 describe("a replaced change", () => {
   const setDepthTo = (depthIn) => (phone, rodId) => phone.rods.updateRod(rodId, { depthIn });
   const deleteRod = (phone, rodId) => phone.rods.deleteRods([rodId]);
 
-  /** The member's write loses to the owner's. The member then opens Projects with no signal. */
-  async function openAfterConflict(losingWrite, winningWrite) {
+  /** The member's write loses to the owner's. */
+  async function createConflict(losingWrite, winningWrite) {
     const crew = await createCrew();
     const { ownerPhone, memberPhone, rodId } = crew;
     losingWrite(memberPhone, rodId);
     ownerPhone.clockOffsetMs = 60_000;
     winningWrite(ownerPhone, rodId);
     await syncInOrder(ownerPhone, memberPhone);
-    memberPhone.network.setOnline(false);
-    await memberPhone.openApp();
+    return crew;
+  }
+
+  /** Opens the member's Projects screen with no signal. */
+  async function openAfterConflict(losingWrite, winningWrite) {
+    const crew = await createConflict(losingWrite, winningWrite);
+    crew.memberPhone.network.setOnline(false);
+    await crew.memberPhone.openApp();
     return crew;
   }
 
@@ -196,6 +223,21 @@ describe("a replaced change", () => {
     await pressControls("Undo");
 
     await expectText("Depth: 3′ 0″");
+  });
+
+  test("returns after Undo of its restore from History", async () => {
+    const { memberPhone, boreLogId, rodId } = await createConflict(setDepthTo(36), setDepthTo(48));
+    await memberPhone.openApp(`/bores/${boreLogId}?rodId=${rodId}`);
+    await pressControls("Note", "History");
+    await expectText("Lost to a later change");
+    fireEvent.press(screen.getAllByLabelText(/^Restore the version/)[0]);
+    await expectRodRows(["Rod 1, depth 3′ 0″, pitch 0"]);
+
+    await pressControls("Undo");
+
+    expect(new ConflictRepository(memberPhone.store).listConflicts()).toMatchObject([
+      { ownPayload: { depthIn: 36 }, currentPayload: { depthIn: 48 } },
+    ]);
   });
 
   test("that lost to a delete is restored with its values", async () => {
@@ -300,7 +342,7 @@ test("a member whose work is in a deleted project is told who can restore it", a
 
   await memberPhone.openApp();
 
-  await expectText(/^Maple Street was deleted .* Only its owner, Dana Ortiz, can restore it\.$/);
+  await expectText(/^Maple Street was deleted .* Only its owner, Crew Foreman, can restore it\.$/);
   expect(screen.queryByLabelText("Restore")).toBeNull();
 });
 
@@ -349,6 +391,41 @@ describe("Recently deleted", () => {
     await pressControls("Recently deleted projects", "Restore Maple Street");
 
     expect(phone.projects.listProjects()).toMatchObject([{ name: "Maple Street" }]);
+  });
+});
+
+describe("with a live and a deleted record of an unknown entity", () => {
+  async function openProjects() {
+    const { phone } = await createSignedInPhone();
+    const { projectId } = createBoreFixture(phone);
+    const { recordTable, generateId, clock } = phone.store;
+    for (const deleted of [false, true]) {
+      const payload = { id: generateId(), projectId, updatedAt: clock.getTimestamp(), deleted };
+      recordTable.putRecord({ entity: "mudSample", payload });
+    }
+    await phone.openApp();
+  }
+
+  test("Projects renders", async () => {
+    await openProjects();
+
+    expect(await findControl(/^Maple Street/)).toBeOnTheScreen();
+  });
+
+  test("Project Home renders", async () => {
+    await openProjects();
+
+    await pressControls(/^Maple Street/);
+
+    expect(await findControl("Recently deleted")).toBeOnTheScreen();
+  });
+
+  test("Recently deleted omits them", async () => {
+    await openProjects();
+
+    await pressControls(/^Maple Street/, "Recently deleted");
+
+    await expectText("Nothing deleted");
   });
 });
 

@@ -242,9 +242,9 @@ describe("a complete bore", () => {
     test("replaces the signature when the role signs again", async () => {
       await pressControls(/^Inspector, Signed/, "Sign again");
 
-      await submitSignature("Lee Park");
+      await submitSignature("Crew Locator");
 
-      expect(listSignOffs()).toMatchObject([{ signerName: "Lee Park" }]);
+      expect(listSignOffs()).toMatchObject([{ signerName: "Crew Locator" }]);
     });
 
     test("removes the signature", async () => {

@@ -91,6 +91,28 @@ test("a dismissed conflict does not return with the record's next version", asyn
   expect(listConflictDepths(device)).toEqual([]);
 });
 
+test("a conflict that its author resolved by retyping does not return with the next edit", async () => {
+  const { device, teammateDevice, rodId } = await createConcurrentEdits();
+  await syncInOrder(teammateDevice, device);
+
+  device.rods.updateRod(rodId, { depthIn: 31 });
+  device.rods.updateRod(rodId, { notes: "Clay" });
+
+  expect(listConflictDepths(device)).toEqual([]);
+});
+
+test("a conflict that a teammate resolved by retyping does not return with the next edit", async () => {
+  const { device, teammateDevice, rodId } = await createConcurrentEdits();
+  await syncInOrder(teammateDevice, device);
+
+  teammateDevice.rods.updateRod(rodId, { depthIn: 31 });
+  await syncInOrder(teammateDevice, device);
+  teammateDevice.rods.updateRod(rodId, { notes: "Clay" });
+  await syncInOrder(teammateDevice, device);
+
+  expect(listConflictDepths(device)).toEqual([]);
+});
+
 test("an overwrite is reported although another teammate had built on the edit", async () => {
   const { device, rodIds, addTeammate } = await createSyncFixture({ depthsIn: [30] });
   const { teammateDevice: onlineDevice } = await addTeammate();

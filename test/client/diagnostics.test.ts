@@ -43,6 +43,17 @@ describe("the log", () => {
     ]);
   });
 
+  test("names the platform in a sync failure", async () => {
+    const { server, device } = await createSyncFixture();
+    device.services.platform = "android";
+    await device.restart();
+    server.setMode("refusing");
+
+    await device.syncNow();
+
+    expect(listUnsentEntries(device)).toMatchObject([{ source: "sync", platform: "android" }]);
+  });
+
   test("keeps the latest 30 kinds of error", async () => {
     const { device } = await createSyncFixture();
 

@@ -170,6 +170,45 @@ describe("hidden work", () => {
     expect([workBeforePush, deletions.listHiddenWork()]).toEqual([[], []]);
   });
 
+  test("is empty if the device's only rod in the bore is itself deleted", async () => {
+    const { device, boreLogId, addTeammate } = await createRestoreFixture();
+    const { teammateDevice } = await addTeammate();
+    teammateDevice.rods.deleteRods([teammateDevice.rods.appendRod(boreLogId, { depthIn: 36 }).id]);
+
+    device.boreLogs.deleteBoreLog(boreLogId);
+    await device.syncNow();
+    await teammateDevice.syncNow();
+
+    expect(new DeletedRecordRepository(teammateDevice.store).listHiddenWork()).toEqual([]);
+  });
+
+  test("includes a bore in which the device only edited a teammate's rod", async () => {
+    const { device, boreLogId, rodId, addTeammate } = await createRestoreFixture();
+    const { teammateDevice } = await addTeammate();
+    teammateDevice.rods.updateRod(rodId, { depthIn: 36 });
+
+    device.boreLogs.deleteBoreLog(boreLogId);
+    await device.syncNow();
+    await teammateDevice.syncNow();
+
+    const hiddenWork = new DeletedRecordRepository(teammateDevice.store).listHiddenWork();
+    expect(hiddenWork).toMatchObject([{ entity: "boreLog", ownRodCount: 0 }]);
+  });
+
+  test("includes the utility of the device's crossing", async () => {
+    const { device, projectId, boreLogId, deletions, addTeammate } = await createRestoreFixture();
+    const utilityId = createGasLine(device, projectId);
+    createCrossing(device, { projectId, boreLogId, utilityId }, 5);
+    await device.syncNow();
+    const { teammateDevice } = await addTeammate();
+
+    teammateDevice.store.records.deleteRecords("utility", [utilityId]);
+    await teammateDevice.syncNow();
+    await device.syncNow();
+
+    expect(deletions.listHiddenWork()).toMatchObject([{ entity: "utility" }]);
+  });
+
   test("is empty for a teammate who wrote nothing there", async () => {
     const { device, projectId, addTeammate } = await createRestoreFixture();
     const { teammateDevice } = await addTeammate();

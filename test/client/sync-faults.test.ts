@@ -118,10 +118,6 @@ test.each([
   ["an empty 200", replyWith(200, "")],
   ["a 401 page", replyWith(401, "<html>Log in</html>")],
   ["a 400 page", replyWith(400, "<html>Bad request</html>")],
-  [
-    "a partial result list",
-    replyWith(200, '{"results":[],"serverTime":"2027-01-08T15:00:00.000Z"}'),
-  ],
 ])(
   "a proxy's reply of %s confirms nothing and keeps the session and cursor",
   async (_reply, interceptor) => {
@@ -137,6 +133,62 @@ test.each([
     expect(device.store.syncState.getValue("cursor")).toBe(expectedCursor);
   },
 );
+
+test("a reply that omits one of two results confirms neither and keeps the cursor", async () => {
+  const { device, appendRod } = await createSyncFixture();
+  const expectedCursor = device.store.syncState.getValue("cursor");
+  appendRod(30);
+  appendRod(36);
+  device.interceptRequest = async (config, sendRequest) => {
+    if (config.url !== "/sync/push") return failWithTimeout();
+    const response = await sendRequest(config);
+    const reply = JSON.parse(response.data);
+    return { ...response, data: JSON.stringify({ ...reply, results: reply.results.slice(0, 1) }) };
+  };
+
+  await device.syncNow();
+
+  const expectedItem = { last_error: expect.stringContaining("Push reply has no result for item") };
+  expect(device.store.database.selectRows("SELECT last_error FROM outbox")).toEqual([
+    expectedItem,
+    expectedItem,
+  ]);
+  expect(device.store.syncState.getValue("cursor")).toBe(expectedCursor);
+});
+
+describe("when the disk fills during a pull", () => {
+  async function pullRodWithFullDisk() {
+    const { device, boreLogId, addTeammate } = await createSyncFixture();
+    const { teammateDevice } = await addTeammate();
+    teammateDevice.rods.appendRod(boreLogId, { depthIn: 12 });
+    await teammateDevice.syncNow();
+    const initialCursor = device.store.syncState.getValue("cursor");
+    runDuringRequest(device, "/sync/pull", () => (device.isDiskFull = true));
+    await device.syncNow();
+    return { device, boreLogId, initialCursor };
+  }
+
+  test("the status names the problem", async () => {
+    const { device } = await pullRodWithFullDisk();
+
+    expect(device.getSyncStatus().problem).toBe("storageFull");
+  });
+
+  test("the cursor is unchanged", async () => {
+    const { device, initialCursor } = await pullRodWithFullDisk();
+
+    expect(device.store.syncState.getValue("cursor")).toBe(initialCursor);
+  });
+
+  test("the rod arrives once space is freed", async () => {
+    const { device, boreLogId } = await pullRodWithFullDisk();
+
+    device.isDiskFull = false;
+    await device.syncNow();
+
+    expect(listDepthsIn(device, boreLogId)).toEqual([12]);
+  });
+});
 
 test("a failed push does not stop the pull", async () => {
   const { device, boreLogId, appendRod, addTeammate } = await createSyncFixture();

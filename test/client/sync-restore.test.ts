@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { buildHistory, ConflictRepository, RecordHistory } from "@rodbook/client/history";
 import { assignProject, unassignProject } from "@rodbook/server/projects";
 
 import { ServerStorage } from "../simulation/server-storage";
@@ -32,7 +33,10 @@ afterAll(async () => {
 /** An owner and a member, each with a device that holds a bore with a 10 in rod. */
 async function createCrewFixture() {
   const owner = await createTestUser({}, storage.database);
-  const member = await createTestUser({ companyId: owner.companyId }, storage.database);
+  const member = await createTestUser(
+    { companyId: owner.companyId, name: "Crew Locator" },
+    storage.database,
+  );
   const device = await createSignedInDevice(server.url, owner);
   const bore = createBoreFixture(device, { depthsIn: [10] });
   await device.syncNow();
@@ -132,4 +136,72 @@ test("a member who was unassigned during recovery uploads a lost photo once assi
   await memberDevice.syncWithMedia();
 
   expect(storage.readMediaBytes(photo.id)).toEqual(photo.bytes);
+});
+
+describe("an edit that is sent again after a restore", () => {
+  /** After the backup, the owner's device syncs a depth of 11 in. */
+  async function createEditAfterBackup() {
+    const { device, memberDevice, rodIds } = await createCrewFixture();
+    await storage.createBackup();
+    device.rods.updateRod(rodIds[0], { depthIn: 11 });
+    await device.syncNow();
+    return { device, memberDevice, rodId: rodIds[0] };
+  }
+
+  test("is a conflict if it loses to an edit made without it", async () => {
+    const { device, memberDevice, rodId } = await createEditAfterBackup();
+    memberDevice.clockOffsetMs = 60_000;
+    memberDevice.rods.updateRod(rodId, { depthIn: 12 });
+
+    await storage.restoreBackup();
+    for (const nextDevice of [memberDevice, device, device]) await nextDevice.syncNow();
+
+    expect(new ConflictRepository(device.store).listConflicts()).toMatchObject([
+      { ownPayload: { depthIn: 11 }, currentPayload: { depthIn: 12 } },
+    ]);
+  });
+
+  test("is no conflict if it loses to a correction of it", async () => {
+    const { device, memberDevice, rodId } = await createEditAfterBackup();
+    await memberDevice.syncNow();
+    memberDevice.rods.updateRod(rodId, { depthIn: 12 });
+
+    await storage.restoreBackup();
+    for (const nextDevice of [memberDevice, device, device]) await nextDevice.syncNow();
+
+    expect(new ConflictRepository(device.store).listConflicts()).toEqual([]);
+  });
+
+  test("is no conflict for a device that had only pulled it", async () => {
+    const { device, memberDevice, rodId } = await createEditAfterBackup();
+    await memberDevice.syncNow();
+    device.rods.updateRod(rodId, { depthIn: 12 });
+    await device.syncNow();
+
+    await storage.restoreBackup();
+    for (const nextDevice of [device, device, memberDevice, memberDevice])
+      await nextDevice.syncNow();
+
+    expect(new ConflictRepository(memberDevice.store).listConflicts()).toEqual([]);
+  });
+
+  test("keeps its author in the history although a teammate sent it too", async () => {
+    const { device, memberDevice, rodId } = await createEditAfterBackup();
+    await memberDevice.syncNow();
+    await storage.restoreBackup();
+    await device.syncNow();
+    device.rods.updateRod(rodId, { depthIn: 12 });
+    for (const nextDevice of [device, memberDevice, memberDevice]) await nextDevice.syncNow();
+
+    const history = new RecordHistory(device.account);
+    const serverVersions = await history.fetchServerVersions(rodId);
+    const entries = buildHistory("rod", history.listLocalVersions("rod", rodId), serverVersions);
+
+    expect(serverVersions[0]).toMatchObject({ payload: { depthIn: 11 }, userName: "Crew Locator" });
+    expect(entries[1]).toMatchObject({
+      payload: { depthIn: 11 },
+      userName: "Crew Foreman",
+      status: "applied",
+    });
+  });
 });

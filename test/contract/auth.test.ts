@@ -22,7 +22,7 @@ describeContract((server) => {
 
     expect(reply.body.user).toEqual({
       id: user.id,
-      name: "Dana Ortiz",
+      name: "Crew Foreman",
       email: user.email,
       companyId: user.companyId,
       companyName: "Prairie Boring",

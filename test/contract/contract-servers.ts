@@ -73,7 +73,7 @@ export async function createProjectFixture(server: ContractServer) {
   await owner.pushRecords(project, bore, rod);
 
   const addColleague = () =>
-    signInNewUser(server, { companyId: owner.companyId, name: "Lee Tran" });
+    signInNewUser(server, { companyId: owner.companyId, name: "Crew Locator" });
   async function addMember() {
     const member = await addColleague();
     await server.assignProject(projectId, member.id);

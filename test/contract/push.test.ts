@@ -185,9 +185,9 @@ describeContract((server) => {
     await member.pushRecords(editRecord(rod, { depthIn: 31 }), editRecord(rod, { depthIn: 32 }));
 
     expect(await owner.listVersions(rod)).toMatchObject([
-      { status: "superseded", userName: "Lee Tran", payload: { depthIn: 32 } },
-      { status: "applied", userName: "Lee Tran", payload: { depthIn: 31 } },
-      { status: "applied", userName: "Dana Ortiz", payload: { depthIn: 30 } },
+      { status: "superseded", userName: "Crew Locator", payload: { depthIn: 32 } },
+      { status: "applied", userName: "Crew Locator", payload: { depthIn: 31 } },
+      { status: "applied", userName: "Crew Foreman", payload: { depthIn: 30 } },
     ]);
   });
 });

@@ -17,7 +17,7 @@ describeContract((server) => {
     ["folder", "parentId", randomUUID()],
     ["fileItem", "projectId", randomUUID()],
     ["timeEntry", "userId", randomUUID()],
-    ["signOff", "signerName", "Lee Tran"],
+    ["signOff", "signerName", "Crew Locator"],
   ] as const)("rejects a change of %s.%s", async (entity, field, value) => {
     const { owner, projectId } = await createProjectFixture(server);
     const record = buildRecord(entity, { projectId, userId: owner.id, ownerId: owner.id });

@@ -6,7 +6,8 @@ import { createBoreFixture } from "../support/bore-fixture";
 import { createTestUser, openTestDatabase, startServerProcess } from "../support/server";
 import { sendRequest } from "../support/server/api-session";
 import { createSignedInDevice } from "../support/test-device";
-import { blockPushes, listVersionDepthsIn } from "./blocked-push";
+import { blockPushes } from "./blocked-push";
+import { listVersionDepthsIn } from "./stored-versions";
 import { startTemporaryCluster } from "./temporary-cluster";
 
 let cluster;

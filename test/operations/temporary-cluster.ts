@@ -1,21 +1,13 @@
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { rm } from "node:fs/promises";
-import { createServer, type AddressInfo } from "node:net";
 import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
-const runProgram = promisify(execFile);
+import { findFreePort } from "@rodbook/dev/free-port";
 
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
-}
+const runProgram = promisify(execFile);
 
 async function runPostgresProgram(name: string, args: string[]): Promise<void> {
   const { stdout: binaryDirectory } = await runProgram("pg_config", ["--bindir"]);

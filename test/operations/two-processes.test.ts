@@ -8,7 +8,8 @@ import { createBoreFixture, listDepthsIn } from "../support/bore-fixture";
 import { addPhoto, createPhotoParent, listPhotoBytes } from "../support/photo-fixture";
 import { createTestUser, openTestDatabase, startServerProcess } from "../support/server";
 import { createSignedInDevice } from "../support/test-device";
-import { blockPushes, listVersionDepthsIn } from "./blocked-push";
+import { blockPushes } from "./blocked-push";
+import { listVersionDepthsIn } from "./stored-versions";
 
 let temporaryDatabase;
 let storage;

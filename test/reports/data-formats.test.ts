@@ -100,7 +100,7 @@ describe("CSV", () => {
       "project.csv",
       { Project: "Elm Street fiber", Permit: "ROW-2025-0418", "Minimum clearance (in)": "12" },
     ],
-    ["bores.csv", { Bore: "Bore 1", Rods: "5", "Drilled (ft)": "50", Operator: "Luis Peña" }],
+    ["bores.csv", { Bore: "Bore 1", Rods: "5", "Drilled (ft)": "50", Operator: "Crew Operator" }],
     [
       "crossings.csv",
       { Utility: "Gas", "Station (ft)": "22.5", "Depth (in)": "24", Potholed: "Yes" },

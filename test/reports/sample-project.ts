@@ -50,8 +50,8 @@ function addBore(addRecord: RecordAdder, boreIndex: number, options: SampleProje
     offsetReference: "Back of curb",
     product: "2 in HDPE conduit",
     rig: "Rig 3",
-    operatorName: "Luis Peña",
-    locatorName: "Dana Ortiz",
+    operatorName: "Crew Operator",
+    locatorName: "Crew Locator",
     entryNotes: "Pit in the terrace, 6 ft north of the hydrant.",
   });
   for (let rodIndex = 0; rodIndex < rodCount; rodIndex++) {

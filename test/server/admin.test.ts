@@ -95,8 +95,8 @@ test.each(["email", "username"] as const)("create-user refuses an existing %s", 
 
 test.each([
   ["name", " "],
-  ["email", "dana"],
-  ["username", "dana@example.com"],
+  ["email", "foreman"],
+  ["username", "foreman@example.com"],
 ])("create-user refuses the %s %j", async (field, value) => {
   const args = await buildCreateUserArgs({ ...generateUserFields(), [field]: value });
 

@@ -26,6 +26,9 @@ test("every check holds for the fixed seeds", () => {
 
 test.each([
   "editRecord",
+  "create:photo",
+  "cloneProject",
+  "signOut",
   "unassignProject",
   "expireSessionTokens",
   "loseRequest",
@@ -33,6 +36,9 @@ test.each([
   "duplicateRequest",
   "deliverLateRequest",
   "sendProxyPage",
+  "omitPushResult",
+  "crashServerDuringRequest",
+  "restoreBackup",
   "killBetweenWrites",
   "fillDisk",
   "skewClock",

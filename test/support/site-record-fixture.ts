@@ -1,16 +1,10 @@
 import { SiteRecordRepository } from "@rodbook/client/site-records";
 
-import type { TestDevice } from "../test-device";
+import { GAS_UTILITY_FIELDS } from "./gas-utility";
+import type { TestDevice } from "./test-device";
 
 const DEFAULT_FIELDS = {
-  utility: {
-    type: "gas",
-    alignment: "crossing",
-    exists: true,
-    affected: false,
-    identified: true,
-    potholed: false,
-  },
+  utility: GAS_UTILITY_FIELDS,
   tieIn: { label: "Cabinet", lengthIn: 30, color: "#FF7900" },
   vaultInspection: { vaultId: "HH-1", condition: "damaged" },
   trafficPlan: { planType: "Flagging", date: "2027-01-08", laneClosure: true, devices: ["Cones"] },

@@ -1,5 +1,6 @@
 import { WaypointRepository } from "@rodbook/client/waypoints";
 
+import { GAS_UTILITY_FIELDS } from "./gas-utility";
 import type { TestDevice } from "./test-device";
 
 /** Has more digits than the app displays. */
@@ -10,12 +11,7 @@ export function createUtilityFixture(device: TestDevice, projectId: string, posi
   const { records, generateId } = device.store;
   const { id } = records.createRecord("utility", generateId(), {
     projectId,
-    type: "gas",
-    alignment: "crossing",
-    exists: true,
-    affected: false,
-    identified: true,
-    potholed: false,
+    ...GAS_UTILITY_FIELDS,
   });
   new WaypointRepository(device.store).saveLocation("utility", id, position);
   return id;

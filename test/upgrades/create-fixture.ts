@@ -42,7 +42,10 @@ async function openDevice(serverUrl, dataDirectory, user) {
 /** Logs a 99 in rod in a teammate's project, just after the user is unassigned from it. */
 async function addRejectedRod(server, device, user) {
   const database = openTestDatabase(server.databaseUrl);
-  const teammate = await createTestUser({ companyId: user.companyId, name: "Lee Tran" }, database);
+  const teammate = await createTestUser(
+    { companyId: user.companyId, name: "Crew Locator" },
+    database,
+  );
   const project = buildRecord("project", { ownerId: teammate.id });
   const assignment = { projectId: project.payload.id, userId: user.id };
   const bore = buildRecord("boreLog", { projectId: project.payload.id });

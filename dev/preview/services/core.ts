@@ -6,6 +6,7 @@ import { version } from "@rodbook/mobile/package.json";
 import { parseApiUrl } from "@rodbook/mobile/src/platform/core/api-url";
 import type { CoreServices } from "@rodbook/mobile/src/platform/core/core-services";
 import { getAdapter } from "axios";
+import { Platform } from "react-native";
 
 import { addToggleControl } from "../controls";
 import { BrowserDateTimeField } from "./browser-date-time-field";
@@ -39,6 +40,7 @@ export async function createPreviewCoreServices(network: FakeNetwork): Promise<C
     generateId: () => crypto.randomUUID(),
     getDeviceTimeMs: Date.now,
     appVersion: version,
+    platform: Platform.OS,
     playHaptic: doNothing,
     keepScreenAwake: () => doNothing,
     hideSplashScreen: doNothing,

@@ -45,6 +45,7 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
   const mediaTable = new MediaTable(database);
   const outbox = new Outbox(database, generateId());
   outbox.requeueSendingItems();
+  const ownEdits = new OwnEdits(database);
 
   let deviceId = syncState.getValue<string>("deviceId");
   if (!deviceId) {
@@ -56,10 +57,10 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
     userId,
     deviceId,
     database,
-    records: new RecordStore(database, recordTable, outbox, clock, userId),
+    records: new RecordStore(database, recordTable, outbox, ownEdits, clock, userId),
     recordTable,
     outbox,
-    ownEdits: new OwnEdits(database),
+    ownEdits,
     media: new MediaStore(database, mediaTable, services.fileStore, generateId, userId),
     mediaTable,
     drafts: new KeyValueTable(database, "drafts"),
@@ -69,6 +70,7 @@ export function openAccountStore(services: ClientServices, userId: string): Acco
     diagnostics: new DiagnosticLog(syncState, clock, generateId, {
       deviceId,
       appVersion: services.appVersion || undefined,
+      platform: services.platform,
     }),
     generateId,
   };

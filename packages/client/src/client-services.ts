@@ -21,6 +21,8 @@ export interface NetworkMonitor {
 export interface ClientServices {
   apiUrl: string;
   appVersion?: string;
+  /** The operating system, such as `ios`, for diagnostics. */
+  platform?: string;
   /**
    * Must gzip a string body whose request has `Content-Encoding: gzip`. React Native's
    * XMLHttpRequest does so natively, and on Android drops that header from a binary body.

@@ -1,6 +1,7 @@
 import { JsTabNavigator } from "@rodbook/dev/stand-ins/js-tab-navigator";
 import { createElement } from "react";
 import { TextInput } from "react-native";
+import { Platform } from "react-native";
 
 import type { TestDevice } from "../test-device";
 
@@ -12,6 +13,7 @@ export function createTestCoreServices(device: TestDevice) {
   return {
     ...device.services,
     appVersion: "1.2.3",
+    platform: Platform.OS,
     playHaptic: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     hideSplashScreen: jest.fn(),

@@ -1,6 +1,4 @@
-import type { TestDevice } from "../test-device";
-
-export function createTestLinkServices(_device: TestDevice) {
+export function createTestLinkServices() {
   let clipboardText = "";
   return {
     copyText: async (text: string) => {

@@ -21,7 +21,7 @@ export class TestPhone extends TestDevice {
   readonly platformServices = {
     ...createTestCoreServices(this),
     ...createTestReportServices(this),
-    ...createTestLinkServices(this),
+    ...createTestLinkServices(),
     ...createTestDocumentServices(this),
     ...createTestLocationServices(this),
     ...createTestPhotoServices(this),

@@ -57,12 +57,12 @@ export async function openApiSession(serverUrl: string, user: TestUser) {
   });
   const { sessionToken, refreshToken } = loginResponseSchema.parse(login.body);
 
-  function send(route: string, options?: RequestOptions) {
+  function sendAuthorizedRequest(route: string, options?: RequestOptions) {
     return sendRequest(serverUrl, route, { token: sessionToken, ...options });
   }
 
   async function fetchBody(route: string, body?: unknown): Promise<unknown> {
-    const reply = await send(route, { body });
+    const reply = await sendAuthorizedRequest(route, { body });
     if (reply.status >= 300) throw new Error(`${route} returned ${reply.status}: ${reply.text}`);
     return reply.body;
   }
@@ -81,7 +81,7 @@ export async function openApiSession(serverUrl: string, user: TestUser) {
     ...user,
     sessionToken,
     refreshToken,
-    sendRequest: send,
+    sendRequest: sendAuthorizedRequest,
     pushItems,
     pullPage,
     pushRecords: (...records: SyncRecord[]) => pushItems(records.map((record) => toItem(record))),

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { SyncRecord } from "@rodbook/domain";
 
+import { GAS_UTILITY_FIELDS } from "../gas-utility";
+
 const CREATED_AT = "2025-06-02T14:00:00.000Z";
 const DATE = "2025-06-02";
 
@@ -16,19 +18,12 @@ function buildRequiredFields() {
     signOff: {
       boreLogId: randomUUID(),
       role: "foreman",
-      signerName: "Dana Ortiz",
+      signerName: "Crew Foreman",
       strokes: [[[0, 0]]],
       signedAt: CREATED_AT,
       contentHash: "9f86d081",
     },
-    utility: {
-      type: "gas",
-      alignment: "crossing",
-      exists: true,
-      affected: false,
-      identified: true,
-      potholed: false,
-    },
+    utility: GAS_UTILITY_FIELDS,
     tieIn: { lengthIn: 48, color: "#FF8800" },
     vaultInspection: { condition: "good" },
     trafficPlan: { date: DATE, laneClosure: true, devices: ["Cones"] },

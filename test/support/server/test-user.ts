@@ -18,7 +18,7 @@ export interface TestUserOptions {
 export const TEST_COMPANY_NAME = "Prairie Boring";
 
 /** Returns a name with unique credentials, so that tests can share one server. */
-export function generateUserFields(name = "Dana Ortiz"): Omit<TestUser, "id" | "companyId"> {
+export function generateUserFields(name = "Crew Foreman"): Omit<TestUser, "id" | "companyId"> {
   const username = `crew-${randomBytes(6).toString("hex")}`;
   return {
     name,

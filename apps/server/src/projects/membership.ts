@@ -1,8 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { RecordPayload, SyncRecord } from "@rodbook/domain";
-
-import { computeNextUpdatedAt } from "../records/timestamps";
+import { computeTimestampAfter, type RecordPayload, type SyncRecord } from "@rodbook/domain";
 
 export interface Assignment {
   projectId: string;
@@ -19,7 +17,7 @@ export function buildMemberRecord(
     entity: "projectMember",
     payload: {
       id: storedPayload?.id ?? randomUUID(),
-      updatedAt: computeNextUpdatedAt(Date.now(), storedPayload),
+      updatedAt: computeTimestampAfter(Date.now(), storedPayload?.updatedAt),
       deleted: !isAssigned,
       projectId,
       userId,

@@ -1,4 +1,5 @@
 import {
+  computeTimestampAfter,
   findRecordIssue,
   listOverwrittenVersions,
   MAX_CLOCK_LEAD_MS,
@@ -7,7 +8,6 @@ import {
 
 import { serializeRecord, type SerializedRecord } from "../records/record-write";
 import { getRecordScope, getRole, type Role } from "../records/scope";
-import { computeNextUpdatedAt } from "../records/timestamps";
 import { createForbiddenError, toItemError, type ItemError } from "./item-errors";
 import type { Candidate } from "./parse-push";
 import type { PushState } from "./push-state";
@@ -60,7 +60,7 @@ function limitClockLead(
   stored: SyncRecord | undefined,
 ): SerializedRecord {
   if (Date.parse(record.payload.updatedAt) <= nowMs + MAX_CLOCK_LEAD_MS) return record;
-  const updatedAt = computeNextUpdatedAt(nowMs, stored?.payload);
+  const updatedAt = computeTimestampAfter(nowMs, stored?.payload.updatedAt);
   return serializeRecord({ entity: record.entity, payload: { ...record.payload, updatedAt } });
 }
 

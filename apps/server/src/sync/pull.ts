@@ -9,7 +9,7 @@ import { formatCursor } from "./cursor";
 import { MAX_RECORD_LIST_BYTES, RECORD_ENVELOPE_BYTES } from "./page-size";
 import { resolveCursor } from "./position";
 
-type PageRow = { sequence: string; entity: string; payload: string; fits: boolean };
+type PageRow = { sequence: string; entity: string; payload: string; isInPage: boolean };
 
 /** Returns the rows that fit in the page, followed by the first row that does not, if any. */
 async function selectPageRows(
@@ -20,7 +20,7 @@ async function selectPageRows(
   const maxRowCount = Math.min(range.limit, MAX_PULL_RECORD_COUNT);
   const { rows } = await database.execute<PageRow>(sql`
     select sequence, entity, payload::text,
-      ordinal <= ${maxRowCount} and total_bytes <= ${MAX_RECORD_LIST_BYTES} as fits
+      ordinal <= ${maxRowCount} and total_bytes <= ${MAX_RECORD_LIST_BYTES} as "isInPage"
     from (
       select sequence, entity, payload, payload_bytes, row_number() over running as ordinal,
         sum(payload_bytes + ${RECORD_ENVELOPE_BYTES}) over running as total_bytes
@@ -48,7 +48,7 @@ export async function pullPageJson(
       ? await selectPageRows(database, user, { afterSequence, lastSequence, limit })
       : [];
 
-  const pageRows = rows.filter((row) => row.fits);
+  const pageRows = rows.filter((row) => row.isInPage);
   const hasMore = pageRows.length < rows.length;
   const cursor = formatCursor({
     ...head,

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import {
   buildRemoteKey,
   ENTITIES,
+  IMMUTABLE_FIELDS,
   MAX_RECORD_BYTES,
   RECORD_SCHEMAS,
   type RecordPayload,
@@ -13,20 +14,7 @@ import { serializeRecord, type SerializedRecord } from "../records/record-write"
 import { getRecordScope } from "../records/scope";
 import { createFieldError, type ItemError } from "./item-errors";
 
-/** Apply to each entity whose schema has them; see also `SET_ONCE_FIELDS` and `listImmutableFields`. */
-const IMMUTABLE_FIELDS = [
-  "ownerId",
-  "userId",
-  "projectId",
-  "boreLogId",
-  "utilityId",
-  "parentType",
-  "parentId",
-  "remoteKey",
-  "sizeBytes",
-  "clonedFromId",
-];
-
+/** See also `SET_ONCE_FIELDS` and `listImmutableFields`. */
 const IMMUTABLE_FIELDS_BY_ENTITY = new Map<string, string[]>(
   ENTITIES.map((entity) => [
     entity,

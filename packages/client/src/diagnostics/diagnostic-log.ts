@@ -6,7 +6,7 @@ import { extractErrorFacts } from "./error-facts";
 
 const STORAGE_KEY = "diagnostics";
 
-export interface ErrorContext extends Pick<Diagnostic, "platform" | "route"> {
+export interface ErrorContext extends Pick<Diagnostic, "route"> {
   source: "render" | "uncaught" | "write" | "sync";
 }
 
@@ -26,7 +26,7 @@ export class DiagnosticLog {
     private readonly syncState: KeyValueTable,
     private readonly clock: ServerClock,
     private readonly generateId: () => string,
-    private readonly device: Pick<Diagnostic, "deviceId" | "appVersion">,
+    private readonly device: Pick<Diagnostic, "deviceId" | "appVersion" | "platform">,
   ) {
     this.items = syncState.getValue<LogItem[]>(STORAGE_KEY) ?? [];
   }

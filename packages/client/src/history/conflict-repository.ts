@@ -1,7 +1,7 @@
 import type { RecordPayload } from "@rodbook/domain";
 
 import { Repository } from "../records/repository";
-import { listFieldChanges } from "./restorable-fields";
+import { isConflictResolved } from "./restorable-fields";
 
 /** An edit made on this device that lost to one made without knowledge of it. */
 export interface Conflict {
@@ -9,11 +9,6 @@ export interface Conflict {
   entity: string;
   ownPayload: RecordPayload;
   currentPayload: RecordPayload;
-}
-
-function isResolved({ entity, ownPayload, currentPayload }: Conflict): boolean {
-  if (ownPayload.deleted && currentPayload.deleted) return true;
-  return listFieldChanges(entity, ownPayload, currentPayload).length === 0;
 }
 
 /** Its queries depend on the topic `conflicts` and on the records' entities. */
@@ -32,17 +27,15 @@ export class ConflictRepository extends Repository {
         ownPayload: JSON.parse(ownJson),
         currentPayload: JSON.parse(currentJson),
       }))
-      .filter((conflict) => !isResolved(conflict));
+      .filter(
+        ({ entity, ownPayload, currentPayload }) =>
+          !isConflictResolved(entity, ownPayload, currentPayload),
+      );
   }
 
   /** The edit stays in the server's history. */
-  dismissConflict({ ownPayload }: Pick<Conflict, "ownPayload">): void {
-    const { database } = this.store;
-    database.runStatement("DELETE FROM own_edits WHERE record_id = ? AND updated_at = ?", [
-      ownPayload.id,
-      ownPayload.updatedAt,
-    ]);
-    database.notifyChange("conflicts");
+  dismissConflict({ ownPayload }: Conflict): void {
+    this.store.ownEdits.removeEdit(ownPayload);
   }
 
   reopenConflict({ entity, ownPayload }: Conflict): void {

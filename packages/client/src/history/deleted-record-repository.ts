@@ -21,6 +21,20 @@ export const RECOVERABLE_ENTITIES: readonly Entity[] = [
   "fileItem",
 ];
 
+/**
+ * Selects the live descendants of `parent`, except those that name another device as their creator
+ * and that this one never edited. Its parameter is `deviceId`.
+ */
+const LIVE_WORK_SQL = `
+  SELECT 1 FROM records AS child
+  WHERE (child.parent_id = parent.id OR child.project_id = parent.id
+         OR (child.entity = 'crossing' AND child.project_id = parent.project_id
+             AND child.payload ->> 'utilityId' = parent.id))
+    AND child.deleted = 0 AND child.entity NOT IN ('project', 'projectMember', 'timeEntry')
+    AND (child.payload ->> 'deviceId' IS NULL OR child.payload ->> 'deviceId' = ?
+         OR EXISTS (SELECT 1 FROM own_edits WHERE record_id = child.id)
+         OR EXISTS (SELECT 1 FROM outbox WHERE record_id = child.id))`;
+
 /** A record that another device deleted, under which this device wrote other records. */
 export interface HiddenWork extends SyncRecord {
   /** The number of live rods directly under it that this device logged. */
@@ -75,8 +89,9 @@ export class DeletedRecordRepository extends Repository {
            AND NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = parent.id)
            AND NOT EXISTS (SELECT 1 FROM own_edits
                            WHERE record_id = parent.id AND updated_at = parent.updated_at)
+           AND EXISTS (${LIVE_WORK_SQL})
          ORDER BY updated_at DESC`,
-        [deviceId],
+        [deviceId, deviceId],
       )
       .map(({ payloadJson, ...row }) => ({ ...row, payload: JSON.parse(payloadJson) }))
       .filter((record) => restoreRepository.listDeletedAncestors(record).length === 0);

@@ -73,8 +73,12 @@ export class RecordHistory {
   }
 }
 
-function getEditTimeMs({ payload }: Version): number {
-  return Date.parse(payload.updatedAt);
+/** Orders by edit time, newest first, and an applied version before others of the same time. */
+function compareVersions(left: Version, right: Version): number {
+  return (
+    Date.parse(right.payload.updatedAt) - Date.parse(left.payload.updatedAt) ||
+    Number(right.status === "applied") - Number(left.status === "applied")
+  );
 }
 
 /** Returns whether `version` was applied, and then replaced by another user who had not seen it. */
@@ -100,9 +104,10 @@ export function buildHistory(
   const isSameVersion = (left: Version, right: Version): boolean =>
     left.payload.updatedAt === right.payload.updatedAt && hasSameValues(left, right);
 
-  // A refused edit that was later accepted is listed twice. The server's latest verdict is kept.
+  // The server lists a version again if it was refused first, or sent again after a server restore.
+  // The applied entry is kept, because it names the author.
   const versions = [...serverVersions, ...localVersions]
-    .sort((left, right) => getEditTimeMs(right) - getEditTimeMs(left))
+    .sort(compareVersions)
     .filter((version, index, sorted) => index === 0 || !isSameVersion(sorted[index - 1], version));
 
   return versions.map((version, index) => ({

@@ -1,4 +1,5 @@
 import {
+  IMMUTABLE_FIELDS,
   isEntity,
   listDifferingFields,
   readRecord,
@@ -6,20 +7,11 @@ import {
   type RecordPayload,
 } from "@rodbook/domain";
 
-/** A record's identity, position and origin. The server refuses a change to most of them. */
+/** A record's identity, position and origin. */
 const FIXED_FIELDS = new Set([
   "id",
   "updatedAt",
-  "ownerId",
-  "userId",
-  "projectId",
-  "boreLogId",
-  "utilityId",
-  "parentType",
-  "parentId",
-  "remoteKey",
-  "sizeBytes",
-  "clonedFromId",
+  ...IMMUTABLE_FIELDS,
   "sortKey",
   "createdAt",
   "deviceId",
@@ -51,4 +43,14 @@ export function listFieldChanges(
   return Object.keys(RECORD_SCHEMAS[entity].shape)
     .filter((field) => differingFields.includes(field) && isRestorable(entity, field))
     .map((field) => ({ field, oldValue: oldRecord[field], newValue: newRecord[field] }));
+}
+
+/** Returns whether `currentPayload` leaves nothing to restore from the lost edit `ownPayload`. */
+export function isConflictResolved(
+  entity: string,
+  ownPayload: RecordPayload,
+  currentPayload: RecordPayload,
+): boolean {
+  if (ownPayload.deleted && currentPayload.deleted) return true;
+  return listFieldChanges(entity, ownPayload, currentPayload).length === 0;
 }

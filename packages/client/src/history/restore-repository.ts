@@ -17,7 +17,7 @@ export interface UndoPatch {
   values: Record<string, unknown>;
 }
 
-function withDeleted({ entity, payload }: SyncRecord, deleted: boolean): SyncRecord {
+function copyWithDeletedFlag({ entity, payload }: SyncRecord, deleted: boolean): SyncRecord {
   return { entity, payload: { ...payload, deleted } };
 }
 
@@ -32,7 +32,7 @@ export class RestoreRepository extends Repository {
       .filter(({ payload }) => payload.deleted);
   }
 
-  /** Returns whether `recordId` is a deleted photo whose parent has no room for it. */
+  /** Returns whether `recordId` is a deleted photo whose parent has `MAX_PHOTOS_PER_RECORD` live ones. */
   isBlockedByPhotoLimit(recordId: string): boolean {
     const { records } = this.store;
     const photo = records.getRecord("photo", recordId);
@@ -42,7 +42,7 @@ export class RestoreRepository extends Repository {
 
   /** Makes a deleted record visible again, with its current values. */
   restoreRecord(recordId: string): UndoPatch[] {
-    return this.restoreVersion(withDeleted(this.getStoredRecord(recordId), false));
+    return this.restoreVersion(copyWithDeletedFlag(this.getStoredRecord(recordId), false));
   }
 
   /**
@@ -54,8 +54,8 @@ export class RestoreRepository extends Repository {
       !version.payload.deleted && this.getStoredRecord(version.payload.id).payload.deleted;
     const prerequisites = isUndelete
       ? [
-          ...this.listDeletedAncestors(version).map((record) => withDeleted(record, false)),
-          ...this.listOtherLocations(version).map((record) => withDeleted(record, true)),
+          ...this.listDeletedAncestors(version).map((record) => copyWithDeletedFlag(record, false)),
+          ...this.listOtherLocations(version).map((record) => copyWithDeletedFlag(record, true)),
         ]
       : [];
     return this.store.database.runInTransaction(() =>

@@ -11,6 +11,7 @@ import {
 import type { LocalDatabase } from "../storage/local-database";
 import type { SqlValue } from "../storage/sql-connection";
 import type { Outbox } from "../sync/outbox";
+import type { OwnEdits } from "../sync/own-edits";
 import type { ServerClock } from "../sync/server-clock";
 import { markOwnWork } from "./own-work-markers";
 import { InvalidRecordError, WriteForbiddenError } from "./record-errors";
@@ -33,6 +34,7 @@ export class RecordStore {
     private readonly database: LocalDatabase,
     private readonly recordTable: RecordTable,
     private readonly outbox: Outbox,
+    private readonly ownEdits: OwnEdits,
     private readonly clock: ServerClock,
     private readonly userId: string,
   ) {}
@@ -169,6 +171,7 @@ export class RecordStore {
     this.database.runInTransaction(() => {
       this.recordTable.putRecord({ entity, payload });
       this.outbox.enqueueRecord({ entity, payload }, storedPayload);
+      if (storedPayload) this.ownEdits.removeResolvedConflicts([{ entity, payload }]);
       if (!payload.deleted) markOwnWork(this.database, { entity, payload });
     });
   }

@@ -24,6 +24,7 @@ export function applyPushResults(store: AccountStore, itemResults: readonly Item
       outbox.rejectItem(item.id, result.error);
     } else {
       if (item.baseUpdatedAt) ownEdits.recordResult(item, result);
+      else if (result.status === "superseded") ownEdits.recordSupersededResend(item, result);
       if (item.entity === "project") outbox.requeueForbiddenItems(item.recordId);
     }
     // A pull may never repeat this batch, so a record edited meanwhile gets its server version here.
@@ -35,4 +36,5 @@ export function applyPushResults(store: AccountStore, itemResults: readonly Item
     }
   }
   applyServerRecords(store, serverRecords);
+  ownEdits.removeResolvedConflicts(serverRecords);
 }

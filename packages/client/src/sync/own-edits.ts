@@ -1,12 +1,16 @@
 import {
+  isKnownBaseVersion,
   isVersionOverwritten,
   listDifferingFields,
   listOverwrittenVersions,
   type PushResult,
   type RecordPayload,
+  type SyncRecord,
 } from "@rodbook/domain";
 
+import { isConflictResolved } from "../history/restorable-fields";
 import type { LocalDatabase } from "../storage/local-database";
+import { ID_LIST } from "../storage/sql-connection";
 import type { OutboxItem } from "./outbox";
 
 /**
@@ -40,6 +44,44 @@ export class OwnEdits {
       item.entity,
       Number(isOverwritten),
       JSON.stringify(payload),
+    ]);
+    this.database.notifyChange("conflicts");
+  }
+
+  /**
+   * Stores the result of a version that was sent again after a server restore, if it is this device's
+   * edit. The restore lost the winner's ancestry, so it is a conflict unless it is a known base.
+   */
+  recordSupersededResend(item: OutboxItem, result: PushResult): void {
+    const { id, updatedAt }: RecordPayload = JSON.parse(item.payloadJson);
+    if (result.record && isKnownBaseVersion(updatedAt, result.record)) return;
+    const ownEdit = this.database.selectRow(
+      "SELECT 1 FROM own_edits WHERE record_id = ? AND updated_at = ?",
+      [id, updatedAt],
+    );
+    if (ownEdit) this.recordResult(item, result);
+  }
+
+  /** Removes each conflict of `records` that a different version, the stored one, resolves. */
+  removeResolvedConflicts(records: readonly SyncRecord[]): void {
+    const rows = this.database.selectRows<{ entity: string; ownJson: string; currentJson: string }>(
+      `SELECT edit.entity, edit.payload AS ownJson, records.payload AS currentJson
+       FROM own_edits AS edit CROSS JOIN records ON records.id = record_id
+       WHERE record_id IN ${ID_LIST} AND is_overwritten AND edit.updated_at <> records.updated_at`,
+      [JSON.stringify(records.map(({ payload }) => payload.id))],
+    );
+    for (const { entity, ownJson, currentJson } of rows) {
+      const ownPayload: RecordPayload = JSON.parse(ownJson);
+      if (isConflictResolved(entity, ownPayload, JSON.parse(currentJson))) {
+        this.removeEdit(ownPayload);
+      }
+    }
+  }
+
+  removeEdit({ id, updatedAt }: RecordPayload): void {
+    this.database.runStatement("DELETE FROM own_edits WHERE record_id = ? AND updated_at = ?", [
+      id,
+      updatedAt,
     ]);
     this.database.notifyChange("conflicts");
   }

@@ -39,6 +39,7 @@ export class Puller {
     await processInChunks(store.database, records, (chunk) => {
       requeueDifferingRecords(store, chunk);
       applyServerRecords(store, chunk);
+      store.ownEdits.removeResolvedConflicts(chunk);
       resumeAccessibleWork(store, chunk);
       if (chunk.at(-1) === records.at(-1)) saveCursor(store, cursor);
     });

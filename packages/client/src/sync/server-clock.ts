@@ -1,3 +1,5 @@
+import { computeTimestampAfter } from "@rodbook/domain";
+
 import type { KeyValueTable } from "../storage/key-value-table";
 
 const OFFSET_KEY = "serverOffsetMs";
@@ -25,7 +27,7 @@ export class ServerClock {
 
   /** Returns the current timestamp, or 1 ms after `previousTimestamp` if that is later. */
   getTimestampAfter(previousTimestamp: string): string {
-    return new Date(Math.max(this.getTimeMs(), Date.parse(previousTimestamp) + 1)).toISOString();
+    return computeTimestampAfter(this.getTimeMs(), previousTimestamp);
   }
 
   recordServerTime(serverTime: string): void {

@@ -128,6 +128,7 @@ describe("splitAtMidnight", () => {
           0, 0,
         ]);
       }),
+      { seed: 1 },
     );
   });
 });

@@ -3,6 +3,7 @@ export * from "./bore";
 export * from "./documents";
 export * from "./entities";
 export * from "./fields";
+export * from "./immutable-fields";
 export * from "./project-snapshot";
 export * from "./project";
 export * from "./read-record";

@@ -18,6 +18,22 @@ export function isVersionOverwritten(updatedAt: string, currentPayload: RecordPa
   });
 }
 
+/** Returns whether `currentPayload` names the version `updatedAt` as the base of a later write. */
+export function isKnownBaseVersion(updatedAt: string, currentPayload: RecordPayload): boolean {
+  return listOverwrittenVersions(currentPayload).some((interval) =>
+    String(interval).startsWith(`${updatedAt}/`),
+  );
+}
+
+/** Returns `nowMs` as a timestamp, or 1 ms after `previousTimestamp` if that is later. */
+export function computeTimestampAfter(
+  nowMs: number,
+  previousTimestamp: string | undefined,
+): string {
+  const earliestMs = previousTimestamp ? Date.parse(previousTimestamp) + 1 : nowMs;
+  return new Date(Math.max(nowMs, earliestMs)).toISOString();
+}
+
 /** Returns the fields whose content differs. Omitted, null and empty values are equal. */
 export function listDifferingFields(left: RecordPayload, right: RecordPayload): string[] {
   return Object.keys({ ...left, ...right }).filter(

@@ -1,10 +1,9 @@
 import type { SessionManager } from "@rodbook/client";
 import type { ErrorContext } from "@rodbook/client/diagnostics";
-import { Platform } from "react-native";
 
 /** Adds `error` to the signed-in user's log. With no user, nothing is collected. */
 export function logError(session: SessionManager, error: unknown, context: ErrorContext): void {
-  session.getAccount()?.store.diagnostics.recordError(error, { ...context, platform: Platform.OS });
+  session.getAccount()?.store.diagnostics.recordError(error, context);
 }
 
 /** Logs each uncaught error before React Native's own handler, which may end the process. */

@@ -1,4 +1,4 @@
-import { RestoreRepository, type UndoPatch } from "@rodbook/client/history";
+import { ConflictRepository, RestoreRepository, type UndoPatch } from "@rodbook/client/history";
 import { MAX_PHOTOS_PER_RECORD, type SyncRecord } from "@rodbook/domain";
 import { useShowToast } from "@rodbook/ui";
 
@@ -11,8 +11,8 @@ const PHOTO_LIMIT_MESSAGE = `There are already ${MAX_PHOTOS_PER_RECORD} photos t
 interface RestoreOptions {
   /** The default names the record, as in "Bore 1 restored". */
   message?: string;
-  onRestored?: () => void;
-  onUndone?: () => void;
+  /** Called after the restore, and after its Undo. */
+  onRecordChanged?: () => void;
 }
 
 interface RestoreActions {
@@ -24,6 +24,7 @@ interface RestoreActions {
 export function useRestore(): RestoreActions {
   const { store } = useAccount();
   const repository = useRepository(RestoreRepository);
+  const conflictRepository = useRepository(ConflictRepository);
   const runWrite = useLocalWrite();
   const showToast = useShowToast();
 
@@ -33,16 +34,21 @@ export function useRestore(): RestoreActions {
       return;
     }
     runWrite(() => {
+      // The restore can resolve the record's conflicts, so Undo reopens them.
+      const conflicts = conflictRepository
+        .listConflicts()
+        .filter(({ ownPayload }) => ownPayload.id === recordId);
       const patches = restore();
       // The second press of a double tap changes nothing, and must not replace the first's Undo.
       if (patches.length === 0) return;
-      options.onRestored?.();
+      options.onRecordChanged?.();
       showToast({
         message: options.message ?? `${findRecordTitle(store, recordId)} restored`,
         onUndo: () =>
           runWrite(() => {
             repository.undoRestore(patches);
-            options.onUndone?.();
+            for (const conflict of conflicts) conflictRepository.reopenConflict(conflict);
+            options.onRecordChanged?.();
           }),
       });
     });

@@ -1,17 +1,25 @@
 import { TicketRepository } from "@rodbook/client/tickets";
-import type { LocateTicket } from "@rodbook/domain";
-import type { ReactNode } from "react";
+import type { DepthUnit, LocateTicket } from "@rodbook/domain";
+import { useState, type ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { FormDeleteButton } from "../../forms/form-delete-button";
 import { FormScreen } from "../../forms/form-screen";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
+import { HistoryButton } from "../history/components/history-button";
+import { useProject } from "../projects/use-projects";
 import { TicketFields } from "./components/ticket-fields";
 import { completeDateChanges, ticketFormSchema } from "./ticket-form";
 import { useTicket } from "./use-tickets";
 
-function EditTicketForm({ ticket }: { ticket: LocateTicket }): ReactNode {
+interface EditTicketFormProps {
+  ticket: LocateTicket;
+  unit: DepthUnit;
+  onRecordChanged: () => void;
+}
+
+function EditTicketForm({ ticket, unit, onRecordChanged }: EditTicketFormProps): ReactNode {
   const { id: ticketId, ticketNumber, startDate, expiryDate, notes } = ticket;
   const ticketRepository = useRepository(TicketRepository);
   const form = useDraftForm({
@@ -24,6 +32,12 @@ function EditTicketForm({ ticket }: { ticket: LocateTicket }): ReactNode {
   return (
     <FormScreen title="811 ticket" form={form}>
       <TicketFields control={form.control} />
+      <HistoryButton
+        entity="locateTicket"
+        recordId={ticketId}
+        unit={unit}
+        onRecordChanged={onRecordChanged}
+      />
       <FormDeleteButton
         label="Delete ticket"
         form={form}
@@ -36,6 +50,17 @@ function EditTicketForm({ ticket }: { ticket: LocateTicket }): ReactNode {
 }
 
 export function EditTicketScreen({ ticketId }: { ticketId: string }): ReactNode {
-  const ticket = useTicket(ticketId);
-  return ticket ? <EditTicketForm ticket={ticket} /> : <MissingRecordScreen noun="ticket" />;
+  // The form reads its record once, so a restore mounts it again.
+  const [reloadCount, setReloadCount] = useState(0);
+  const ticket = useTicket(ticketId, reloadCount);
+  const project = useProject(ticket?.projectId ?? "");
+  if (!ticket || !project) return <MissingRecordScreen noun="ticket" />;
+  return (
+    <EditTicketForm
+      key={reloadCount}
+      ticket={ticket}
+      unit={project.depthUnit}
+      onRecordChanged={() => setReloadCount((count) => count + 1)}
+    />
+  );
 }

@@ -14,10 +14,11 @@ export function useTickets(projectId: string): LocateTicket[] {
   });
 }
 
-export function useTicket(ticketId: string): LocateTicket | null {
+/** A new `reloadCount` reads the ticket in the same render. */
+export function useTicket(ticketId: string, reloadCount: number): LocateTicket | null {
   const ticketRepository = useRepository(TicketRepository);
   return useLocalQuery({
-    queryKey: ["locateTicket", ticketId],
+    queryKey: ["locateTicket", ticketId, reloadCount],
     topics: ["locateTicket"],
     readData: () => ticketRepository.getTicket(ticketId),
   });

@@ -25,6 +25,7 @@ export interface DateTimeFieldProps {
 
 export interface CoreServices extends ClientServices {
   appVersion: string;
+  platform: string;
   playHaptic(kind: "success" | "error"): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;

@@ -4,6 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
+import { Platform } from "react-native";
 
 import { parseApiUrl } from "./api-url";
 import type { CoreServices } from "./core-services";
@@ -39,6 +40,7 @@ export function createCoreServices(): CoreServices {
     generateId: randomUUID,
     getDeviceTimeMs: Date.now,
     appVersion: Constants.expoConfig?.version ?? "",
+    platform: Platform.OS,
     playHaptic: (kind) => ignoreRejection(notificationAsync(HAPTIC_TYPES[kind])),
     keepScreenAwake: () => {
       const tag = randomUUID();

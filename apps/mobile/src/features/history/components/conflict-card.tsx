@@ -78,11 +78,7 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactNode {
     const payload = ownPayload.deleted ? { ...currentPayload, deleted: true } : ownPayload;
     restoreVersion(
       { entity, payload },
-      {
-        message: ownPayload.deleted ? `${title} deleted` : "Your version is back",
-        onRestored: dismissConflict,
-        onUndone: reopenConflict,
-      },
+      { message: ownPayload.deleted ? `${title} deleted` : "Your version is back" },
     );
   }
 

@@ -1,10 +1,9 @@
-import { ConflictRepository, type HistoryEntry } from "@rodbook/client/history";
+import type { HistoryEntry } from "@rodbook/client/history";
 import type { DepthUnit } from "@rodbook/domain";
 import { Button, Message, Sheet, Spinner, Text } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { useRepository } from "../../../state/account-context";
 import { useRecordHistory, type HistoryState } from "../use-record-history";
 import { useRestore } from "../use-restore";
 import { HistoryEntryCard } from "./history-entry-card";
@@ -73,22 +72,11 @@ export function HistorySheet({
 }: HistorySheetProps): ReactNode {
   const { entries, state, reloadHistory } = useRecordHistory(entity, recordId);
   const { restoreVersion } = useRestore();
-  const conflictRepository = useRepository(ConflictRepository);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   function restoreEntry({ payload }: HistoryEntry): void {
     onClose();
-    restoreVersion(
-      { entity, payload },
-      {
-        onRestored: () => {
-          // If this version is an own edit that lost, its conflict is now settled.
-          conflictRepository.dismissConflict({ ownPayload: payload });
-          onRecordChanged?.();
-        },
-        onUndone: onRecordChanged,
-      },
-    );
+    restoreVersion({ entity, payload }, { onRecordChanged });
   }
 
   return (
