@@ -1,4 +1,5 @@
 export * from "./api";
+export * from "./collections";
 export * from "./dates";
 export * from "./geometry";
 export * from "./hours";

@@ -1,5 +1,6 @@
 import {
   analyzeBore,
+  groupBy,
   numberRods,
   numberWaypoints,
   selectCountedCrossings,
@@ -9,7 +10,7 @@ import {
   type ProjectSnapshot,
 } from "@rodbook/domain";
 
-import { groupBy, sortBy } from "./collections";
+import { sortBy } from "./collections";
 import { listSignOffStates, type SignOffState } from "./sign-off";
 import { getCreationTime } from "./site-records";
 

@@ -2,6 +2,7 @@ import {
   compareBySortKey,
   getLabel,
   getUtilityColorHex,
+  groupBy,
   UNMARKED_COLOR_HEX,
   UTILITY_TYPE_LABELS,
   type ProjectSnapshot,
@@ -9,7 +10,6 @@ import {
 } from "@rodbook/domain";
 import { isPointWithinRadius } from "geolib";
 
-import { groupBy } from "./collections";
 import type { PlanFeature, PlanPath, PlanSite } from "./drawings";
 
 const NEARBY_RADIUS_M = 30;

@@ -1,11 +1,11 @@
-import { buildRemoteKey, type FileItem } from "@rodbook/domain";
+import { buildRemoteKey, groupBy, type FileItem } from "@rodbook/domain";
 
 import type { MediaFile, StagedFile } from "../media/media-store";
 import { Repository } from "../records/repository";
 import { ID_LIST, type SqlValue } from "../storage/sql-connection";
 import { toRecordName } from "./file-names";
 import { FolderRepository } from "./folder-repository";
-import { groupItems, INBOX_ID, toStoredFolderId, type FolderNode } from "./folder-tree";
+import { INBOX_ID, toStoredFolderId, type FolderNode } from "./folder-tree";
 import { filterByName } from "./name-search";
 import { findUniqueName, sortByName, sortWithUniqueNames } from "./unique-names";
 
@@ -49,7 +49,7 @@ export class FileRepository extends Repository {
   /** Returns the files of every folder, each under the name that its folder shows. */
   listOwnFiles(): FileWithPath[] {
     const tree = this.folders.getTree();
-    const filesByFolderId = groupItems(
+    const filesByFolderId = groupBy(
       this.selectFiles("payload ->> 'userId' = ?", [this.store.userId]),
       (file) => tree.resolveFolderId(file.folderId),
     );

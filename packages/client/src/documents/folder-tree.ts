@@ -1,4 +1,4 @@
-import type { Folder } from "@rodbook/domain";
+import { groupBy, type Folder } from "@rodbook/domain";
 
 import { sortWithUniqueNames } from "./unique-names";
 
@@ -20,20 +20,6 @@ export function toStoredFolderId(folderId: string, userId: string): string {
   return folderId === INBOX_ID ? userId : folderId;
 }
 
-export function groupItems<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 /** An immutable view of a user's live folders. */
 export class FolderTree {
   private readonly nodesById = new Map<string, FolderNode>();
@@ -46,7 +32,7 @@ export class FolderTree {
       name,
       parentId: parentId === null || liveIds.has(parentId) ? parentId : INBOX_ID,
     }));
-    const nodesByParentId = groupItems(nodes, (node) => node.parentId);
+    const nodesByParentId = groupBy(nodes, (node) => node.parentId);
 
     // A breadth-first traversal from the top level omits any folders that form a cycle.
     const parentIds: (string | null)[] = [null];

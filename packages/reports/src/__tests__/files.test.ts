@@ -26,5 +26,6 @@ test("keeps any three parts within 255 bytes", () => {
     fc.property(fc.tuple(part, part, part), (nameParts) => {
       expect(Buffer.byteLength(buildFileName(nameParts, "geojson"))).toBeLessThanOrEqual(255);
     }),
+    { seed: 1 },
   );
 });

@@ -64,6 +64,7 @@ test("wrapText keeps every character other than white space, in order", () => {
         );
       },
     ),
+    { seed: 1 },
   );
 });
 

@@ -2,7 +2,7 @@ import { concatBytes } from "@noble/hashes/utils.js";
 import { strToU8 } from "fflate";
 import { unparse } from "papaparse";
 
-import { chunk } from "../collections";
+import { splitIntoChunks } from "../collections";
 import { toPrintableText } from "../printable-text";
 import { formatBoolean } from "../record-text";
 
@@ -43,7 +43,7 @@ export function encodeCsv<Row>(
   columns: readonly DataColumn<Row>[],
 ): Uint8Array {
   const headerBytes = encodeLines([columns.map(([header]) => encodeCell(header)).join(",")]);
-  const batches = chunk(rows, ROWS_PER_BATCH).map((batch) =>
+  const batches = splitIntoChunks(rows, ROWS_PER_BATCH).map((batch) =>
     encodeLines(
       batch.map((row) => columns.map(([, getValue]) => encodeCell(getValue(row))).join(",")),
     ),

@@ -1,5 +1,6 @@
 import {
   getLabel,
+  groupBy,
   numberWaypoints,
   SURFACE_TYPE_LABELS,
   type NumberedWaypoint,
@@ -9,7 +10,7 @@ import {
 } from "@rodbook/domain";
 
 import { listBoreReports, type BoreReport } from "../bore-reports";
-import { groupBy, sortBy } from "../collections";
+import { sortBy } from "../collections";
 import { createExportFile, type ExportFile } from "../files";
 import { GPS_DISCLAIMER, listFeatureMarkers } from "../site-map";
 import { selectSiteRecords, sortPhotos } from "../site-records";

@@ -5,11 +5,12 @@ import {
   formatNumber,
   getLabel,
   GROUND_TYPE_LABELS,
+  groupBy,
   SURFACE_TYPE_LABELS,
   type Restoration,
 } from "@rodbook/domain";
 
-import { groupBy, sumBy } from "../collections";
+import { sumBy } from "../collections";
 import { computeArea, describeBoreStatus, getAreaUnit } from "../record-text";
 import type { SiteRecords } from "../site-records";
 import { isAbandoned, sumDrilledFt, type BoreExcerpt } from "./bore-excerpt";

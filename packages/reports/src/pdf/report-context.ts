@@ -1,6 +1,5 @@
-import type { DepthUnit, Photo, ProjectSnapshot } from "@rodbook/domain";
+import { groupBy, type DepthUnit, type Photo, type ProjectSnapshot } from "@rodbook/domain";
 
-import { groupBy } from "../collections";
 import { buildSiteMap, type SiteMap } from "../site-map";
 import { getPageFormat, type PageFormat } from "./layout";
 import type { PhotoDataUris } from "./photos";

@@ -2,12 +2,13 @@ import {
   DEFAULT_DEPTH_UNIT,
   formatClockTime,
   getLabel,
+  groupBy,
   parseCalendarDate,
   TIME_ENTRY_TYPE_LABELS,
 } from "@rodbook/domain";
 import { format } from "date-fns";
 
-import { groupBy, sumBy } from "../collections";
+import { sumBy } from "../collections";
 import { formatDateRange } from "../date-range";
 import {
   listTimesheetNameParts,
@@ -28,7 +29,7 @@ import {
 import { createBlankSignatureSection } from "./signatures";
 import { createLetterhead } from "./title-block";
 
-function formatHours(rows: readonly TimesheetRow[]): string {
+function formatTotalHours(rows: readonly TimesheetRow[]): string {
   return sumBy(rows, ({ hours }) => hours).toFixed(2);
 }
 
@@ -40,9 +41,9 @@ function describeTime({ allDay, start, end }: TimesheetRow): string {
 function listTotals(rows: readonly TimesheetRow[]): Field[] {
   const typeTotals = (["work", "pto", "sick"] as const).map((type): Field => [
     TIME_ENTRY_TYPE_LABELS[type],
-    formatHours(rows.filter((row) => row.type === type)),
+    formatTotalHours(rows.filter((row) => row.type === type)),
   ]);
-  return [["Total", formatHours(rows)], ...typeTotals];
+  return [["Total", formatTotalHours(rows)], ...typeTotals];
 }
 
 function createEntrySection(rows: readonly TimesheetRow[], widthPx: number): Section {
@@ -58,8 +59,8 @@ function createEntrySection(rows: readonly TimesheetRow[], widthPx: number): Sec
     {
       heading: "Hours",
       isNumeric: true,
-      getText: (row) => (row.type === "note" ? null : formatHours([row])),
-      total: formatHours(rows),
+      getText: (row) => (row.type === "note" ? null : formatTotalHours([row])),
+      total: formatTotalHours(rows),
     },
     { heading: "Notes", getText: ({ text }) => text },
   ];
@@ -74,7 +75,12 @@ function createProjectSection(rows: readonly TimesheetRow[], widthPx: number): S
   const columns: TableColumn<TimesheetRow[]>[] = [
     { heading: "Project", getText: ([row]) => row.projectName ?? "No project", total: "Total" },
     { heading: "Job number", getText: ([row]) => row.jobNumber },
-    { heading: "Hours", isNumeric: true, getText: formatHours, total: formatHours(workRows) },
+    {
+      heading: "Hours",
+      isNumeric: true,
+      getText: formatTotalHours,
+      total: formatTotalHours(workRows),
+    },
   ];
   return { title: "Work by project", ...createTable({ rows: groups, columns }, widthPx) };
 }

@@ -1,4 +1,4 @@
-import { chunk, sumBy } from "../../collections";
+import { splitIntoChunks, sumBy } from "../../collections";
 import { renderDrawingSvg, type Drawing } from "../../drawings";
 import { toSingleLine } from "../../printable-text";
 import type { Block } from "./page";
@@ -44,7 +44,7 @@ export function createTextCell(text: string, style: TextStyleName, widthPx: numb
 
 /** Wraps `text` of any length into blocks that can continue on later pages. */
 export function createParagraph(text: string, style: TextStyleName, widthPx: number): Block[] {
-  const lineGroups = chunk(wrapText(text, style, widthPx), LINES_PER_BLOCK);
+  const lineGroups = splitIntoChunks(wrapText(text, style, widthPx), LINES_PER_BLOCK);
   return lineGroups.map((lines) => createLinesBlock(lines, style));
 }
 

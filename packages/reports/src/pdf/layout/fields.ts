@@ -1,4 +1,4 @@
-import { chunk } from "../../collections";
+import { splitIntoChunks } from "../../collections";
 import {
   COLUMN_GAP_PX,
   computeColumnWidthPx,
@@ -35,7 +35,7 @@ export function createFieldGrid(
 ): Block[] {
   const cellWidthPx = computeColumnWidthPx(widthPx, GRID_COLUMN_COUNT);
   const cells = fields.filter(isFilled).map((field) => createFieldCell(field, style, cellWidthPx));
-  return chunk(cells, GRID_COLUMN_COUNT).map((rowCells) =>
+  return splitIntoChunks(cells, GRID_COLUMN_COUNT).map((rowCells) =>
     createRow(rowCells, { paddingTopPx: 6 }),
   );
 }
