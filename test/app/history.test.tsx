@@ -14,6 +14,7 @@ import {
   pressControls,
 } from "../support/app";
 import { createBoreFixture, listDepthsIn } from "../support/bore-fixture";
+import { createCrossing, createGasLine } from "../support/crossing-fixture";
 import { assignTestProject, createTestUser, queryTestDatabase } from "../support/server";
 import { buildRecord } from "../support/server/record-builders";
 import { createSiteRecordFixture } from "../support/site-record-fixture";
@@ -149,6 +150,20 @@ describe("History", () => {
     await pressControls("History", /^Restore the version/);
 
     expect(await screen.findByDisplayValue("111")).toBeOnTheScreen();
+  });
+
+  test("loads a restored version into a crossing's form", async () => {
+    const { phone } = await createSignedInPhone();
+    const { projectId, boreLogId } = createBoreFixture(phone);
+    const utilityId = createGasLine(phone, projectId);
+    const crossingId = createCrossing(phone, { projectId, boreLogId, utilityId }, 65);
+    await phone.syncNow();
+    phone.store.records.updateRecord("crossing", crossingId, { distanceFt: 80 });
+    await phone.openApp(`/crossings/${crossingId}`);
+
+    await pressControls("History", /^Restore the version/);
+
+    expect(await screen.findByDisplayValue(/65$/)).toBeOnTheScreen();
   });
 });
 

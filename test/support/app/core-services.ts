@@ -1,7 +1,6 @@
 import { JsTabNavigator } from "@rodbook/dev/stand-ins/js-tab-navigator";
 import { createElement } from "react";
-import { TextInput } from "react-native";
-import { Platform } from "react-native";
+import { Platform, TextInput } from "react-native";
 
 import type { TestDevice } from "../test-device";
 

@@ -1,7 +1,7 @@
 import { CrossingRepository, type BoreCrossing } from "@rodbook/client/crossings";
 import { describeCrossing, formatLengthInput, type DepthUnit } from "@rodbook/domain";
 import { RowGroup, Section } from "@rodbook/ui";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { FormDeleteButton } from "../../forms/form-delete-button";
@@ -9,6 +9,7 @@ import { FormScreen } from "../../forms/form-screen";
 import { createStationInput } from "../../forms/station-input";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
+import { HistoryButton } from "../history/components/history-button";
 import { useProject } from "../projects/use-projects";
 import { CrossingFields } from "./components/crossing-fields";
 import { CrossingRow } from "./components/crossing-row";
@@ -18,9 +19,14 @@ import { useCrossing } from "./use-crossings";
 interface EditCrossingFormProps {
   boreCrossing: BoreCrossing;
   unit: DepthUnit;
+  onRecordChanged: () => void;
 }
 
-function EditCrossingForm({ boreCrossing, unit }: EditCrossingFormProps): ReactNode {
+function EditCrossingForm({
+  boreCrossing,
+  unit,
+  onRecordChanged,
+}: EditCrossingFormProps): ReactNode {
   const { crossing, boreLog, utility, stationFt } = boreCrossing;
   const crossingRepository = useRepository(CrossingRepository);
   const form = useDraftForm({
@@ -48,6 +54,12 @@ function EditCrossingForm({ boreCrossing, unit }: EditCrossingFormProps): ReactN
         </RowGroup>
       </Section>
       <CrossingFields control={form.control} utilities={[utility]} unit={unit} />
+      <HistoryButton
+        entity="crossing"
+        recordId={crossing.id}
+        unit={unit}
+        onRecordChanged={onRecordChanged}
+      />
       <FormDeleteButton
         label="Delete crossing"
         form={form}
@@ -60,8 +72,17 @@ function EditCrossingForm({ boreCrossing, unit }: EditCrossingFormProps): ReactN
 }
 
 export function EditCrossingScreen({ crossingId }: { crossingId: string }): ReactNode {
-  const boreCrossing = useCrossing(crossingId);
+  // The form reads its record once, so a restore mounts it again.
+  const [reloadCount, setReloadCount] = useState(0);
+  const boreCrossing = useCrossing(crossingId, reloadCount);
   const project = useProject(boreCrossing?.crossing.projectId ?? "");
   if (!boreCrossing || !project) return <MissingRecordScreen noun="crossing" />;
-  return <EditCrossingForm boreCrossing={boreCrossing} unit={project.depthUnit} />;
+  return (
+    <EditCrossingForm
+      key={reloadCount}
+      boreCrossing={boreCrossing}
+      unit={project.depthUnit}
+      onRecordChanged={() => setReloadCount((count) => count + 1)}
+    />
+  );
 }

@@ -4,10 +4,11 @@ import { useRepository } from "../../state/account-context";
 import { useLocalQuery } from "../../state/use-local-query";
 import { ANALYSIS_TOPICS } from "../bores/use-bore-logs";
 
-export function useCrossing(crossingId: string): BoreCrossing | null {
+/** A new `reloadCount` reads the crossing in the same render. */
+export function useCrossing(crossingId: string, reloadCount: number): BoreCrossing | null {
   const crossingRepository = useRepository(CrossingRepository);
   return useLocalQuery({
-    queryKey: ["crossing", crossingId],
+    queryKey: ["crossing", crossingId, reloadCount],
     topics: ANALYSIS_TOPICS,
     readData: () => crossingRepository.getCrossing(crossingId),
   });
