@@ -52,7 +52,7 @@ test("B sees the project's name and item counts", async () => {
     "1 traffic control plan",
     "1 restoration",
     "1 crossing",
-    "1 811 ticket",
+    "1 locate ticket",
     "1 GPS point",
     "1 photo",
     "1 file",

@@ -141,7 +141,7 @@ describe("location access", () => {
   ])("%s shows its banner, the settings link and manual entry", async (access, expectedText) => {
     const { locationProvider } = await openGpsCapture({ receiver: { access } });
 
-    await pressControls("Open settings");
+    await pressControls("Open Settings");
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(locationProvider.settingsOpenCount).toBe(1);
@@ -150,7 +150,7 @@ describe("location access", () => {
 
   test("resumes when location services are turned on", async () => {
     const { locationProvider } = await openGpsCapture({ receiver: { access: "servicesOff" } });
-    await findControl("Open settings");
+    await findControl("Open Settings");
     locationProvider.access = "granted";
     expect(await screen.findByText("Within 4 m")).toBeOnTheScreen();
   });

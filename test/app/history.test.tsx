@@ -9,6 +9,7 @@ import { createFullProject } from "../acceptance/create-full-project";
 import {
   createSignedInPhone,
   expectRodRows,
+  expectText,
   fillField,
   findControl,
   pressControls,
@@ -34,10 +35,6 @@ async function createCrew() {
 
 async function syncInOrder(...phones) {
   for (const phone of phones) await act(() => phone.syncNow());
-}
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe("History", () => {

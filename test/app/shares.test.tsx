@@ -192,7 +192,7 @@ describe("Accept Share", () => {
     await screen.findByText(/^A connection is needed to open this link/);
     phone.network.setOnline(true);
 
-    await pressControls("Retry");
+    await pressControls("Try again");
 
     expect(await screen.findByText("2 rods")).toBeOnTheScreen();
   });

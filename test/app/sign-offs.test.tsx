@@ -170,7 +170,7 @@ describe("a complete bore", () => {
 
     await pressControls("Sign as inspector", "Sign bore log");
 
-    await screen.findByText("Not signed, because the log has changed.");
+    await screen.findByText("The log has changed, so it needs a new signature.");
     expect(listSignOffs()).toEqual([]);
   });
 

@@ -190,6 +190,15 @@ describe("overlap hint", () => {
 });
 
 describe("project", () => {
+  test("that was last worked on is chosen with one tap", async () => {
+    const { phone } = await openNewEntry();
+    const projectId = createProject(phone, "Maple Street");
+
+    await pressControls("Maple Street", "Save");
+
+    expect(listAllEntries(phone)).toMatchObject([{ projectId }]);
+  });
+
   test("is found by search in a long list", async () => {
     const { phone } = await openNewEntry();
     const projectId = createProject(phone, "Maple Street");

@@ -48,6 +48,10 @@ export function getBadgeCount(): number {
   return Number(/\d+/.exec(props.accessibilityLabel ?? props["aria-label"]) ?? 0);
 }
 
+export async function expectText(text: string | RegExp): Promise<void> {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
 /** Waits until the rod table reads `expectedRows`, each as `Rod 1, depth 4′ 6″, pitch −2`. */
 export async function expectRodRows(expectedRows: string[]): Promise<void> {
   const rowPattern = /^Rod \d+, depth .+?, pitch [^,]+/;

@@ -13,7 +13,7 @@ function findErrorMessage<Values extends FieldValues>({
     .find((message) => typeof message === "string");
 }
 
-/** Repeats a long form's first error, in the order of its values: the field may be out of view. */
+/** Repeats a form's first error, in the order of its values: the field may be out of view. */
 export function ErrorBanner<Values extends FieldValues, Output>({
   control,
 }: {

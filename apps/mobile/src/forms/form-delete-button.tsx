@@ -2,30 +2,19 @@ import { Button } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useUndoableWrite } from "../state/use-local-write";
 import type { DraftControls } from "./use-draft-form";
 
 interface FormDeleteButtonProps {
   label: string;
   form: DraftControls;
-  deletedMessage: string;
-  onDelete: () => void;
-  onRestore: () => void;
+  /** Deletes the record, offers Undo and returns its success. */
+  onDelete: () => boolean;
 }
 
-/** Deletes the form's record at once, discards the draft, goes back and offers Undo. */
-export function FormDeleteButton({
-  label,
-  form,
-  deletedMessage,
-  onDelete,
-  onRestore,
-}: FormDeleteButtonProps): ReactNode {
-  const runUndoableWrite = useUndoableWrite();
-
+/** Deletes the form's record at once, discards the draft and goes back. */
+export function FormDeleteButton({ label, form, onDelete }: FormDeleteButtonProps): ReactNode {
   function handlePress(): void {
-    if (form.isFinished()) return;
-    if (!runUndoableWrite({ write: onDelete, undo: onRestore, message: deletedMessage })) return;
+    if (form.isFinished() || !onDelete()) return;
     form.discardDraft();
     router.back();
   }

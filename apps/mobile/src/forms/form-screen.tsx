@@ -2,30 +2,29 @@ import { Button, Message, ScrollScreen, Sheet } from "@rodbook/ui";
 import { router, useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useState, type ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
 
 import { ScreenHeader } from "../components/screen-header";
-import type { DraftControls } from "./use-draft-form";
+import { ErrorBanner } from "./error-banner";
+import type { DraftForm } from "./use-draft-form";
 
-interface FormScreenProps {
+interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
-  form: DraftControls;
+  form: DraftForm<Values, Output>;
   saveLabel?: string;
   /** Leaves the screen after a save. The default goes back. */
   onSaved?: () => void;
-  /** Stays under the header while the fields scroll. */
-  banner?: ReactNode;
   children: ReactNode;
 }
 
 /** A form page with Save in its header. Leaving with unsaved changes asks first. */
-export function FormScreen({
+export function FormScreen<Values extends FieldValues, Output>({
   title,
   form,
   saveLabel = "Save",
   onSaved = router.back,
-  banner,
   children,
-}: FormScreenProps): ReactNode {
+}: FormScreenProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -55,7 +54,7 @@ export function FormScreen({
       <ScreenHeader title={title}>
         <Button variant="plain" label={saveLabel} isDense onPress={handleSave} />
       </ScreenHeader>
-      {banner}
+      <ErrorBanner control={form.control} />
       <ScrollScreen>
         {form.isRestored && <Message icon="history" text="Your unsaved changes are back." />}
         {children}

@@ -35,7 +35,7 @@ export interface DraftControls {
 }
 
 export type DraftForm<Values extends FieldValues, Output> = DraftControls &
-  Pick<UseFormReturn<Values, unknown, Output>, "control" | "getValues" | "setValue">;
+  Pick<UseFormReturn<Values, unknown, Output>, "control" | "getValues" | "setValue" | "setFocus">;
 
 /** Returns the fields of `source` at which `values` differs from `baseline`. */
 function pickChangedFields<Source extends FieldValues>(
@@ -63,7 +63,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   const [baseline] = useState(initialValues);
   const [restoredDraft] = useState(() => store.drafts.getValue<Partial<Values>>(draftKey));
   const [hasChanges, setHasChanges] = useState(restoredDraft !== null);
-  const { control, getValues, setValue, subscribe, handleSubmit } = useForm<
+  const { control, getValues, setValue, setFocus, subscribe, handleSubmit } = useForm<
     Values,
     unknown,
     Output
@@ -110,6 +110,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     control,
     getValues,
     setValue,
+    setFocus,
     hasChanges,
     isRestored: restoredDraft !== null,
     saveForm,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Text } from "./text";
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   errorMessage?: string;

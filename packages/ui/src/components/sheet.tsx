@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
@@ -9,11 +9,13 @@ import { Modal } from "./modal";
 import { SheetBody } from "./sheet-body";
 import { Text } from "./text";
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   onClose: () => void;
   /** Stays in view under `children`, which scroll. */
   footer?: ReactNode;
+  /** Focused on open. `autoFocus` has no effect, because opening a sheet dismisses the keyboard. */
+  initialFocusRef?: RefObject<{ focus(): void }>;
   children: ReactNode;
 }
 
@@ -29,14 +31,14 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
       <Animated.View entering={FadeInDown.duration(160)} style={styles.panel}>
         <Modal.Content aria-label={title} className="shrink rounded-t-3xl bg-background">
           <View className="flex-row items-center gap-2 pt-3 pr-2 pl-5">
-            <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
+            <Text role="heading" variant="title" isDense numberOfLines={3} className="flex-1">
               {title}
             </Text>
             <IconButton icon="close" label="Close" color="muted-foreground" onPress={onClose} />
           </View>
           <SheetBody paddingBottom={footer ? 0 : paddingBottom}>{children}</SheetBody>
           {footer ? (
-            <View className="px-4 pt-3" style={{ paddingBottom }}>
+            <View className="gap-3 px-4 pt-3" style={{ paddingBottom }}>
               {footer}
             </View>
           ) : null}
@@ -52,7 +54,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
  */
 export function Sheet(props: SheetProps): ReactNode {
   return (
-    <Modal isOpen onClose={props.onClose} className="size-full">
+    <Modal
+      isOpen
+      onClose={props.onClose}
+      initialFocusRef={props.initialFocusRef}
+      className="size-full"
+    >
       <Modal.Backdrop aria-hidden className="absolute inset-0 bg-black/60" />
       <SheetPanel {...props} />
     </Modal>
@@ -82,14 +89,23 @@ export function ConfirmSheet({
     onConfirm();
   }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {" "}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "destructive" : "primary"}
+            isDense
+            onPress={handleConfirm}
+          />
+          <Button label="Cancel" variant="card" isDense onPress={onClose} />
+        </>
+      }
+    >
       <Text className="px-1 pb-1">{message}</Text>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? "destructive" : "primary"}
-        onPress={handleConfirm}
-      />
-      <Button label="Cancel" variant="card" onPress={onClose} />
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from "./text";
 const TOAST_DURATION_MS = 5_000;
 const UNDO_TOAST_DURATION_MS = 10_000;
 
-export interface Toast {
+interface Toast {
   message: string;
   onUndo?: () => void;
 }
@@ -51,7 +51,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
           className="absolute inset-x-4 z-[10000] flex-row items-center rounded-2xl bg-foreground pr-1 pl-4"
           style={{ top: insets.top + 60 }}
         >
-          <Text color="background" className="flex-1 py-3.5">
+          <Text color="background" isDense className="flex-1 py-3.5">
             {toast.message}
           </Text>
           {toast.onUndo && (
@@ -61,7 +61,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
               onPress={handleUndo}
               className="min-h-12 justify-center px-3 active:opacity-70"
             >
-              <Text variant="heading" color="background">
+              <Text variant="heading" color="background" isDense>
                 Undo
               </Text>
             </Pressable>

@@ -34,8 +34,8 @@ export function AssignmentsScreen(): ReactNode {
       <ScrollScreen>
         <MonthCalendar selectedDate={selectedDate} today={today} onSelectDate={selectDate} />
         <WeekTotals date={selectedDate} today={today} />
-        <TimesheetButton date={selectedDate} />
         <DaySection date={selectedDate} onAddEntry={openNewEntry} />
+        <TimesheetButton date={selectedDate} />
       </ScrollScreen>
     </>
   );

@@ -9,10 +9,11 @@ import { useRepository } from "../../state/account-context";
 import { EntryFormScreen } from "./components/entry-form-screen";
 import { completeTimingChanges, entryFormSchema } from "./entry-form-schema";
 import { getStoredEntryValues } from "./entry-form-values";
-import { ENTRY_DELETED_MESSAGE, useTimeEntry } from "./use-time-entries";
+import { useDeleteEntry, useTimeEntry } from "./use-time-entries";
 
 function EditEntryForm({ entry }: { entry: TimeEntry }): ReactNode {
   const repository = useRepository(TimeEntryRepository);
+  const deleteEntry = useDeleteEntry();
   const form = useDraftForm({
     draftKey: `timeEntry:${entry.id}`,
     schema: entryFormSchema,
@@ -26,13 +27,7 @@ function EditEntryForm({ entry }: { entry: TimeEntry }): ReactNode {
 
   return (
     <EntryFormScreen form={form} initialDate={entry.date} entryId={entry.id}>
-      <FormDeleteButton
-        label="Delete entry"
-        form={form}
-        deletedMessage={ENTRY_DELETED_MESSAGE}
-        onDelete={() => repository.deleteEntries([entry.id])}
-        onRestore={() => repository.restoreEntries([entry.id])}
-      />
+      <FormDeleteButton label="Delete entry" form={form} onDelete={() => deleteEntry(entry.id)} />
     </EntryFormScreen>
   );
 }

@@ -17,7 +17,7 @@ import type { DraftForm } from "../../forms/use-draft-form";
 import { hasHoursField, type EntryFormValues } from "./entry-form-values";
 
 /** For a night shift, `end` is before `start`; `splitAtMidnight` makes it storable. */
-export type EntryFormOutput = EntryTiming & Pick<TimeEntry, "date" | "projectId" | "text">;
+type EntryFormOutput = EntryTiming & Pick<TimeEntry, "date" | "projectId" | "text">;
 
 export type EntryForm = DraftForm<EntryFormValues, EntryFormOutput>;
 

@@ -5,8 +5,6 @@ import { useRepository } from "../../state/account-context";
 import { useLocalQuery } from "../../state/use-local-query";
 import { useUndoableWrite } from "../../state/use-local-write";
 
-export const ENTRY_DELETED_MESSAGE = "Entry deleted";
-
 export function useTimeEntries(range: DateRange): TimeEntry[] {
   const repository = useRepository(TimeEntryRepository);
   return useLocalQuery({
@@ -51,7 +49,7 @@ export function useDeleteEntry(): (entryId: string) => boolean {
     return runUndoableWrite({
       write: () => repository.deleteEntries([entryId]),
       undo: () => repository.restoreEntries([entryId]),
-      message: ENTRY_DELETED_MESSAGE,
+      message: "Entry deleted",
     });
   };
 }

@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ChoiceField } from "../../forms/choice-field";
 import { DateField } from "../../forms/date-field";
-import { ErrorBanner } from "../../forms/error-banner";
 import { FormScreen } from "../../forms/form-screen";
 import { LengthField } from "../../forms/length-field";
 import { PitchField } from "../../forms/pitch-field";
@@ -29,7 +28,7 @@ function BoreDetailsForm({ boreLog, project, analysis }: AnalyzedBore): ReactNod
   });
   const { control } = form;
   return (
-    <FormScreen title="Bore details" form={form} banner={<ErrorBanner control={control} />}>
+    <FormScreen title="Bore Details" form={form}>
       <TextField
         control={control}
         name="name"

@@ -1,5 +1,5 @@
 import type { Rod } from "@rodbook/domain";
-import { listChoices, SegmentedControl } from "@rodbook/ui";
+import { IconButton, listChoices, SegmentedControl } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -13,6 +13,7 @@ import { useIsShortScreen } from "../rods/use-is-short-screen";
 import { useKeypadState, useKeypadStore } from "../rods/use-keypad-store";
 import { TicketWarning } from "../tickets/components/ticket-warning";
 import { DetailsPanel } from "./components/details-panel";
+import { RenameBoreSheet } from "./components/rename-bore-sheet";
 import { useStoreRodWaypoint } from "./use-automatic-gps";
 import { useBoreAnalysis, useBoreWithProject, type AnalyzedBore } from "./use-bore-logs";
 
@@ -25,6 +26,7 @@ function BoreEditor({
   initialRodId,
 }: AnalyzedBore & { initialRodId?: string }): ReactNode {
   const [segment, setSegment] = useState<keyof typeof SEGMENT_LABELS>("rods");
+  const [isRenaming, setIsRenaming] = useState(false);
   const keypadStore = useKeypadStore(boreLog.id, project.depthUnit, initialRodId);
   const isKeypadOpen =
     useKeypadState(keypadStore, (state) => state.isOpen) && project.role !== "unassigned";
@@ -41,7 +43,14 @@ function BoreEditor({
   return (
     <View className="flex-1">
       <ScreenHeader title={boreLog.name}>
-        <BoreReportButton boreLog={boreLog} project={project} />
+        {project.role !== "unassigned" && (
+          <IconButton
+            icon="pencil-outline"
+            label="Rename bore"
+            onPress={() => setIsRenaming(true)}
+          />
+        )}
+        <BoreReportButton boreLogId={boreLog.id} />
       </ScreenHeader>
       {!(isCompact && isRodSelected) && <TicketWarning project={project} isCompact />}
       {!isCompact && (
@@ -69,6 +78,7 @@ function BoreEditor({
         <ProfilePanel boreLog={boreLog} project={project} analysis={analysis} onEditRod={editRod} />
       )}
       {segment === "details" && <DetailsPanel boreLog={boreLog} project={project} />}
+      {isRenaming && <RenameBoreSheet boreLog={boreLog} onClose={() => setIsRenaming(false)} />}
     </View>
   );
 }

@@ -36,9 +36,9 @@ export function BoreListScreen({ projectId }: { projectId: string }): ReactNode 
           <EmptyState
             icon="chart-timeline-variant"
             title="No bores yet"
-            description="Start a bore, then log each rod as it goes in."
+            description="Add a bore, then log each rod as it goes in."
           >
-            {isWritable && <Button label="Start a bore" icon="plus" onPress={startBore} />}
+            {isWritable && <Button label="Add bore" icon="plus" onPress={startBore} />}
           </EmptyState>
         }
       />

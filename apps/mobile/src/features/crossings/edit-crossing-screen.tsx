@@ -9,6 +9,7 @@ import { FormScreen } from "../../forms/form-screen";
 import { createStationInput } from "../../forms/station-input";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
+import { useUndoableWrite } from "../../state/use-local-write";
 import { HistoryButton } from "../history/components/history-button";
 import { useProject } from "../projects/use-projects";
 import { CrossingFields } from "./components/crossing-fields";
@@ -29,6 +30,7 @@ function EditCrossingForm({
 }: EditCrossingFormProps): ReactNode {
   const { crossing, boreLog, utility, stationFt } = boreCrossing;
   const crossingRepository = useRepository(CrossingRepository);
+  const runUndoableWrite = useUndoableWrite();
   const form = useDraftForm({
     draftKey: `crossing:${crossing.id}`,
     schema: createCrossingFormSchema({ boreLogs: [boreLog], utilities: [utility] }, unit),
@@ -41,6 +43,15 @@ function EditCrossingForm({
     },
     onSave: (_fields, changes) => crossingRepository.updateCrossing(crossing.id, changes),
   });
+
+  function deleteCrossing(): boolean {
+    return runUndoableWrite({
+      write: () => crossingRepository.deleteCrossing(crossing.id),
+      undo: () => crossingRepository.restoreCrossing(crossing.id),
+      message: "Crossing deleted",
+    });
+  }
+
   return (
     <FormScreen title="Crossing" form={form}>
       <Section title={`As saved on ${boreLog.name}`}>
@@ -60,13 +71,7 @@ function EditCrossingForm({
         unit={unit}
         onRecordChanged={onRecordChanged}
       />
-      <FormDeleteButton
-        label="Delete crossing"
-        form={form}
-        deletedMessage="Crossing deleted"
-        onDelete={() => crossingRepository.deleteCrossing(crossing.id)}
-        onRestore={() => crossingRepository.restoreCrossing(crossing.id)}
-      />
+      <FormDeleteButton label="Delete crossing" form={form} onDelete={deleteCrossing} />
     </FormScreen>
   );
 }

@@ -15,19 +15,19 @@ import type { ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
-import { ErrorBanner } from "../../forms/error-banner";
 import { FormScreen } from "../../forms/form-screen";
 import { createStationInput } from "../../forms/station-input";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
 import { useBoreLogs } from "../bores/use-bore-logs";
+import { useStartBore } from "../bores/use-start-bore";
 import { useProject } from "../projects/use-projects";
 import { useSiteRecords } from "../site-records/use-site-records";
 import { CrossingFields } from "./components/crossing-fields";
 import { ParentField } from "./components/parent-field";
 import { createCrossingFormSchema, type CrossingParents } from "./crossing-form";
 
-const TITLE = "New crossing";
+const TITLE = "New Crossing";
 
 /** The screen that opens the form names the bore or the utility; the user chooses the other. */
 export type NewCrossingParams = { projectId: string; boreLogId?: string; utilityId?: string };
@@ -85,7 +85,7 @@ function NewCrossingForm({
   });
   const { control } = form;
   return (
-    <FormScreen title={TITLE} form={form} banner={<ErrorBanner control={control} />}>
+    <FormScreen title={TITLE} form={form}>
       {!params.boreLogId && (
         <ParentField
           control={control}
@@ -105,7 +105,7 @@ function NewCrossingForm({
           <Button
             variant="plain"
             icon="plus"
-            label="New utility"
+            label="Add utility"
             className="-my-2 self-start"
             onPress={() => openNewUtility(project.id)}
           />
@@ -121,6 +121,7 @@ export function NewCrossingScreen(params: NewCrossingParams): ReactNode {
   const project = useProject(projectId);
   const boreLogs = useBoreLogs(projectId);
   const utilities = useSiteRecords("utility", projectId);
+  const startBore = useStartBore(projectId);
   if (!project) return <MissingRecordScreen noun="project" />;
   if (boreLogs.length > 0 && utilities.length > 0) {
     return (
@@ -141,15 +142,15 @@ export function NewCrossingScreen(params: NewCrossingParams): ReactNode {
           title="No utilities yet"
           description="Record the utility first, then place it on this bore."
         >
-          <Button label="New utility" icon="plus" onPress={() => openNewUtility(projectId)} />
+          <Button label="Add utility" icon="plus" onPress={() => openNewUtility(projectId)} />
         </EmptyState>
       ) : (
         <EmptyState
           icon="chart-timeline-variant"
           title="No bores yet"
-          description="Start a bore in this project, then place the utility on it."
+          description="Add a bore to this project, then place the utility on it."
         >
-          <Button label="Go back" onPress={router.back} />
+          <Button label="Add bore" icon="plus" onPress={startBore} />
         </EmptyState>
       )}
     </ScrollScreen>

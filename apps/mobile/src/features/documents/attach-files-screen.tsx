@@ -79,7 +79,7 @@ export function AttachFilesScreen({ projectId }: { projectId: string }): ReactNo
 
   return (
     <>
-      <ScreenHeader title="Attach files">
+      <ScreenHeader title="Attach Files">
         <Button
           variant="plain"
           label={selectedIds.length > 0 ? `Attach ${selectedIds.length}` : "Attach"}

@@ -10,6 +10,7 @@ import { View } from "react-native";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
+import { NameSheet } from "../../forms/name-sheet";
 import { useRepository } from "../../state/account-context";
 import { useProjects } from "../projects/use-projects";
 import { Breadcrumbs } from "./components/breadcrumbs";
@@ -20,7 +21,6 @@ import { FolderRow } from "./components/folder-row";
 import { ImportStatus } from "./components/import-status";
 import { MenuSheet } from "./components/menu-sheet";
 import { MirrorMessage, MirrorSheet } from "./components/mirror-status";
-import { NameSheet } from "./components/name-sheet";
 import { NoMatches } from "./components/no-matches";
 import { ROOT_TITLE } from "./describe-documents";
 import { useFolderFiles, useFolderPath, useFolders } from "./use-documents";
@@ -134,7 +134,7 @@ export function FolderScreen({ folderId }: { folderId: string | null }): ReactNo
       {openSheet === "newFolder" && (
         <NameSheet
           title="New folder"
-          submitLabel="Create folder"
+          saveLabel="Create folder"
           draftKey={`newFolder:${folderId}`}
           onSave={(name) => folderRepository.createFolder(folderId, name)}
           onClose={closeSheet}

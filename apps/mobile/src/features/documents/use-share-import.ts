@@ -13,7 +13,7 @@ const REDELIVERY_MESSAGE =
   "That share was already added on this phone. To add it again, share it once more.";
 const READ_FAILURE_MESSAGE = "That share couldn't be read. Share it again.";
 
-export interface ShareImport {
+interface ShareImport {
   fileImport: FileImport;
   /** Whether a share is kept because a retry could fix one of its failures. */
   isRetryable: boolean;

@@ -21,7 +21,7 @@ interface ConflictWording {
   keepCurrentLabel: string;
 }
 
-export interface ConflictDescription extends ConflictWording {
+interface ConflictDescription extends ConflictWording {
   title: string;
   scope: string | null;
   /** From this device's version to the current one. */

@@ -13,7 +13,7 @@ export interface HiddenWorkDescription {
   isOwnerRequired: boolean;
 }
 
-export interface DeletionDescription {
+interface DeletionDescription {
   title: string;
   icon: IconName;
   /** Set for a photo whose bytes are on this device. */

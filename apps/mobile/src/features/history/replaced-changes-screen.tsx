@@ -10,7 +10,7 @@ export function ReplacedChangesScreen({ projectId }: { projectId?: string }): Re
   const conflicts = useConflicts(projectId);
   return (
     <>
-      <ScreenHeader title="Replaced changes" />
+      <ScreenHeader title="Replaced Changes" />
       <ListScreen
         items={conflicts}
         renderItem={(conflict) => <ConflictCard conflict={conflict} />}

@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
 import { useRepository } from "../../state/account-context";
-import { useLocalQuery } from "../../state/use-local-query";
+import { useFocusedQuery } from "../../state/use-focused-query";
 import { useLiveLocation } from "../location/use-live-location";
 import { SiteMapView } from "./components/site-map-view";
 import type { MapTarget } from "./map-target";
@@ -24,12 +24,11 @@ const SITE_MAP_TOPICS = [...Object.keys(ROUTE_PREFIXES), "project", "waypoint", 
 
 type SiteItem = SitePath | SiteFeature;
 
-/** The read covers the whole project, so it follows changes only while `isFocused`. */
-function useSiteMap(projectId: string, isFocused: boolean): SiteMap | null {
+function useSiteMap(projectId: string): SiteMap | null {
   const projectRepository = useRepository(ProjectRepository);
-  return useLocalQuery({
-    queryKey: ["siteMap", projectId, isFocused],
-    topics: isFocused ? SITE_MAP_TOPICS : [],
+  return useFocusedQuery({
+    queryKey: ["siteMap", projectId],
+    topics: SITE_MAP_TOPICS,
     readData: () => {
       const snapshot = projectRepository.getProjectSnapshot(projectId);
       return snapshot && buildSiteMap(snapshot);
@@ -63,9 +62,8 @@ function renderSiteItem(item: SiteItem): ReactNode {
 }
 
 export function ProjectMapScreen({ projectId }: { projectId: string }): ReactNode {
-  const isFocused = useIsFocused();
-  const site = useSiteMap(projectId, isFocused);
-  const { fix } = useLiveLocation({ isEnabled: isFocused });
+  const site = useSiteMap(projectId);
+  const { fix } = useLiveLocation({ isEnabled: useIsFocused() });
   if (!site) return <MissingRecordScreen noun="project" />;
 
   const items: SiteItem[] = [...site.paths, ...site.features];
@@ -77,7 +75,7 @@ export function ProjectMapScreen({ projectId }: { projectId: string }): ReactNod
 
   return (
     <>
-      <ScreenHeader title="Project map" />
+      <ScreenHeader title="Project Map" />
       <ListScreen
         items={items}
         renderItem={renderSiteItem}

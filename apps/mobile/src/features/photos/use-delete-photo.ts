@@ -3,12 +3,10 @@ import { useShowToast } from "@rodbook/ui";
 import { useRef } from "react";
 
 import { useServices } from "../../state/app-context";
+import { isDoubleTap } from "../../state/double-tap";
 import { useUndoableWrite } from "../../state/use-local-write";
 import { PHOTO_LIMIT_MESSAGE } from "./describe-photos";
 import type { PhotoEditor } from "./photo-editor";
-
-/** The second press of a double tap would delete the photo that replaces the deleted one. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** Returns a function that deletes a photo, offers Undo, and returns its success. */
 export function useDeletePhoto(editor: PhotoEditor): (photoId: string) => boolean {
@@ -27,7 +25,8 @@ export function useDeletePhoto(editor: PhotoEditor): (photoId: string) => boolea
 
   return function deletePhoto(photoId) {
     const timeMs = services.getDeviceTimeMs();
-    if (Math.abs(timeMs - lastDeleteTimeMsRef.current) < DOUBLE_TAP_INTERVAL_MS) return false;
+    // The second press would delete the photo that replaces the deleted one.
+    if (isDoubleTap(lastDeleteTimeMsRef.current, timeMs)) return false;
     lastDeleteTimeMsRef.current = timeMs;
 
     // Two phones can together exceed the limit; Undo may return to that count.

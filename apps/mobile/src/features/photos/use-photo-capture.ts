@@ -20,7 +20,7 @@ const CAMERA_FAILURE_MESSAGE = "The camera didn't open. Try again, or use the ga
 const GALLERY_FAILURE_MESSAGE =
   "The gallery couldn't load that. A photo kept in the cloud needs signal.";
 
-export interface PhotoCapture {
+interface PhotoCapture {
   isCapturing: boolean;
   isCameraDenied: boolean;
   takePhoto(): void;

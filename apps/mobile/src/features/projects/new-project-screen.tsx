@@ -21,7 +21,7 @@ export function NewProjectScreen(): ReactNode {
   });
   return (
     <FormScreen
-      title="New project"
+      title="New Project"
       form={form}
       saveLabel="Create"
       onSaved={() => router.replace(`/projects/${projectIdRef.current}`)}

@@ -6,13 +6,12 @@ import {
   NO_VALUE,
   type Project,
 } from "@rodbook/domain";
-import { ListRow, Message, RowGroup, ScrollScreen, Section } from "@rodbook/ui";
+import { Message, RowGroup, ScrollScreen, Section, ValueRow } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MissingRecordScreen } from "../../components/missing-record-screen";
 import { ScreenHeader } from "../../components/screen-header";
-import { ErrorBanner } from "../../forms/error-banner";
 import { FormScreen } from "../../forms/form-screen";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
@@ -41,7 +40,7 @@ function OwnerSettings({ project }: { project: Project }): ReactNode {
   }
 
   return (
-    <FormScreen title={TITLE} form={form} banner={<ErrorBanner control={form.control} />}>
+    <FormScreen title={TITLE} form={form}>
       <ProjectFields control={form.control} />
       <LimitFields control={form.control} />
       <DeleteProjectButton project={project} onDeleted={handleDeleted} />
@@ -56,27 +55,22 @@ function MemberSettings({ project }: { project: Project }): ReactNode {
       <ScreenHeader title={TITLE} />
       <Message icon="lock-outline" text="Only the project's owner can change these settings." />
       <RowGroup>
-        <ListRow title="Project name" description={project.name} />
-        <ListRow title="Job number" description={project.jobNumber || NO_VALUE} />
-        <ListRow title="Client" description={project.client || NO_VALUE} />
-        <ListRow title="Depth unit" description={DEPTH_UNIT_LABELS[depthUnit]} />
+        <ValueRow label="Project name" value={project.name} />
+        <ValueRow label="Job number" value={project.jobNumber || NO_VALUE} />
+        <ValueRow label="Client" value={project.client || NO_VALUE} />
+        <ValueRow label="Depth unit" value={DEPTH_UNIT_LABELS[depthUnit]} />
       </RowGroup>
       <Section title="Permit and limits">
         <RowGroup>
-          <ListRow title="Permit number" description={project.permitNumber || NO_VALUE} />
-          <ListRow
-            title="Minimum depth"
-            description={formatLength(project.minDepthIn, depthUnit)}
+          <ValueRow label="Permit number" value={project.permitNumber || NO_VALUE} />
+          <ValueRow label="Minimum depth" value={formatLength(project.minDepthIn, depthUnit)} />
+          <ValueRow
+            label="Maximum pitch change per rod"
+            value={maxPitchChangePct === null ? NO_VALUE : `${formatNumber(maxPitchChangePct)}%`}
           />
-          <ListRow
-            title="Maximum pitch change per rod"
-            description={
-              maxPitchChangePct === null ? NO_VALUE : `${formatNumber(maxPitchChangePct)}%`
-            }
-          />
-          <ListRow
-            title="Minimum clearance"
-            description={formatLength(project.minClearanceIn, depthUnit)}
+          <ValueRow
+            label="Minimum clearance"
+            value={formatLength(project.minClearanceIn, depthUnit)}
           />
         </RowGroup>
       </Section>

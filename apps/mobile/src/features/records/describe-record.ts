@@ -34,7 +34,7 @@ import { UTILITY_KIND } from "../utilities/utility-kind";
 import { VAULT_KIND } from "../vaults/vault-kind";
 import { formatFieldValue } from "./field-values";
 
-export interface RecordDescription {
+interface RecordDescription {
   title: string;
   /** Values that tell the record from others of its title. Blank and null ones are not shown. */
   details: (string | null)[];

@@ -18,7 +18,7 @@ interface EntityName {
 const ENTITY_NAMES: Record<Entity, EntityName> = {
   project: { noun: "project", icon: "hard-hat" },
   projectMember: { noun: "project assignment", icon: "account-outline" },
-  locateTicket: { noun: "811 ticket", icon: "ticket-confirmation-outline" },
+  locateTicket: { noun: "locate ticket", icon: "ticket-confirmation-outline" },
   boreLog: { noun: "bore", icon: "chart-timeline-variant" },
   rod: { noun: "rod", icon: "ray-start-end" },
   crossing: { noun: "crossing", icon: "vector-intersection" },

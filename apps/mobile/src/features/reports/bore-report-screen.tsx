@@ -31,7 +31,7 @@ export function BoreReportScreen({ boreLogId }: { boreLogId: string }): ReactNod
         />
       }
     >
-      <ScreenHeader title="Sign and send" />
+      <ScreenHeader title="Sign and Send" />
       <SignedContentSummary content={content} project={bore.project} />
       <SignOffSection {...bore} />
     </ExportPage>

@@ -58,7 +58,7 @@ function ProjectExport({ snapshot }: { snapshot: ProjectSnapshot }): ReactNode {
       notice={<MissingPhotosMessage photos={photos} />}
       buttons={buttons}
     >
-      <ScreenHeader title="Export project" />
+      <ScreenHeader title="Export Project" />
       <SegmentedControl
         label="Export as"
         choices={listChoices(SEGMENT_LABELS)}

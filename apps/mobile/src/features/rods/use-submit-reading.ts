@@ -4,11 +4,10 @@ import { useRef, useState } from "react";
 
 import { useRepository } from "../../state/account-context";
 import { useServices } from "../../state/app-context";
+import { isDoubleTap } from "../../state/double-tap";
 import { useLocalWrite } from "../../state/use-local-write";
 import type { KeypadState, KeypadStore, RodSelection } from "./keypad-store";
 import { BLANK_READING, isBlankInput, parseReadingInput, type Reading } from "./reading-input";
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface ReadingSubmission {
   submitReading(): void;
@@ -65,10 +64,8 @@ export function useSubmitReading(
   function submitReading(): void {
     const state = keypadStore.getState();
     const lastSave = lastSaveRef.current;
-    const isDoubleTap =
-      lastSave?.state === state &&
-      Math.abs(services.getDeviceTimeMs() - lastSave.timeMs) < DOUBLE_TAP_INTERVAL_MS;
-    if (isDoubleTap) return;
+    if (lastSave?.state === state && isDoubleTap(lastSave.timeMs, services.getDeviceTimeMs()))
+      return;
 
     const input = state.selection?.input ?? state.appendInput;
     const result = parseReadingInput(input);

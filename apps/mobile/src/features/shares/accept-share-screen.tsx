@@ -54,7 +54,7 @@ function ReceivedShare({ token }: { token: string }): ReactNode {
         title={isOffline ? "No connection" : "The link did not open"}
         description={describeShareError(preview.error, "open this link")}
       >
-        <Button label="Retry" onPress={() => void preview.refetch()} />
+        <Button label="Try again" onPress={() => void preview.refetch()} />
       </EmptyState>
     );
   }

@@ -71,7 +71,7 @@ function OwnerLinks({ project }: { project: Project }): ReactNode {
         <Message tone="warning" text={describeShareError(links.error, "load your links")}>
           <Button
             variant="plain"
-            label="Retry"
+            label="Try again"
             isBusy={links.isFetching}
             onPress={() => void links.refetch()}
           />

@@ -8,7 +8,7 @@ import { createParsedFieldSchema, textFieldSchema } from "../../forms/field-sche
 const MIN_SIGNATURE_EXTENT = 20;
 
 /** Strokes in the pad's coordinates, with the hash of the content that was shown as they were drawn. */
-export interface DrawnSignature {
+interface DrawnSignature {
   strokes: Stroke[];
   contentHash: string;
 }
@@ -28,7 +28,7 @@ function parseSignature(
 ): ParseResult<DrawnSignature> {
   if (!signature) return { ok: false, message: "Sign in the box with your finger." };
   if (signature.contentHash !== currentHash) {
-    return { ok: false, message: "Not signed, because the log has changed." };
+    return { ok: false, message: "The log has changed, so it needs a new signature." };
   }
   if (signature.strokes.length > MAX_STROKE_COUNT) {
     return { ok: false, message: "That is too many marks to save. Tap Clear and sign again." };

@@ -58,7 +58,7 @@ function SignOffForm({ content, project, state: { role, signOff } }: SignOffForm
   }
 
   return (
-    <FormScreen title={`${SIGN_OFF_ROLE_LABELS[role]} sign-off`} saveLabel="Sign" form={form}>
+    <FormScreen title={`${SIGN_OFF_ROLE_LABELS[role]} Sign-off`} saveLabel="Sign" form={form}>
       {/* On iOS, a stroke to the right could start the back swipe. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <SignedContentSummary content={content} project={project}>

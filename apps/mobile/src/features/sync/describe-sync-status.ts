@@ -2,7 +2,7 @@ import type { SyncProblem, SyncStatus } from "@rodbook/client";
 import { formatCount } from "@rodbook/domain";
 import type { IconName, Tone } from "@rodbook/ui";
 
-export interface SyncSummary {
+interface SyncSummary {
   text: string;
   icon: IconName;
   tone: Tone;

@@ -29,7 +29,7 @@ export function FailedChangesScreen(): ReactNode {
 
   return (
     <>
-      <ScreenHeader title="Failed changes">
+      <ScreenHeader title="Failed Changes">
         {changes.length > 1 && (
           <Button variant="plain" label="Retry all" isDense onPress={() => retryChanges(changes)} />
         )}

@@ -7,6 +7,7 @@ import { FormDeleteButton } from "../../forms/form-delete-button";
 import { FormScreen } from "../../forms/form-screen";
 import { useDraftForm } from "../../forms/use-draft-form";
 import { useRepository } from "../../state/account-context";
+import { useUndoableWrite } from "../../state/use-local-write";
 import { HistoryButton } from "../history/components/history-button";
 import { useProject } from "../projects/use-projects";
 import { TicketFields } from "./components/ticket-fields";
@@ -22,6 +23,7 @@ interface EditTicketFormProps {
 function EditTicketForm({ ticket, unit, onRecordChanged }: EditTicketFormProps): ReactNode {
   const { id: ticketId, ticketNumber, startDate, expiryDate, notes } = ticket;
   const ticketRepository = useRepository(TicketRepository);
+  const runUndoableWrite = useUndoableWrite();
   const form = useDraftForm({
     draftKey: `locateTicket:${ticketId}`,
     schema: ticketFormSchema,
@@ -29,8 +31,17 @@ function EditTicketForm({ ticket, unit, onRecordChanged }: EditTicketFormProps):
     onSave: (fields, changes) =>
       ticketRepository.updateTicket(ticketId, completeDateChanges(fields, changes)),
   });
+
+  function deleteTicket(): boolean {
+    return runUndoableWrite({
+      write: () => ticketRepository.deleteTicket(ticketId),
+      undo: () => ticketRepository.restoreTicket(ticketId),
+      message: "Ticket deleted",
+    });
+  }
+
   return (
-    <FormScreen title="811 ticket" form={form}>
+    <FormScreen title="811 Ticket" form={form}>
       <TicketFields control={form.control} />
       <HistoryButton
         entity="locateTicket"
@@ -38,13 +49,7 @@ function EditTicketForm({ ticket, unit, onRecordChanged }: EditTicketFormProps):
         unit={unit}
         onRecordChanged={onRecordChanged}
       />
-      <FormDeleteButton
-        label="Delete ticket"
-        form={form}
-        deletedMessage="Ticket deleted"
-        onDelete={() => ticketRepository.deleteTicket(ticketId)}
-        onRestore={() => ticketRepository.restoreTicket(ticketId)}
-      />
+      <FormDeleteButton label="Delete ticket" form={form} onDelete={deleteTicket} />
     </FormScreen>
   );
 }

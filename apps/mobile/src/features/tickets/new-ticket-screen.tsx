@@ -24,7 +24,7 @@ export function NewTicketScreen({ projectId }: { projectId: string }): ReactNode
   });
   if (!project) return <MissingRecordScreen noun="project" />;
   return (
-    <FormScreen title="New 811 ticket" form={form}>
+    <FormScreen title="New 811 Ticket" form={form}>
       <TicketFields control={form.control} />
     </FormScreen>
   );

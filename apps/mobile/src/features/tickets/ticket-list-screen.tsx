@@ -31,7 +31,7 @@ export function TicketListScreen({ projectId }: { projectId: string }): ReactNod
             title="No 811 tickets yet"
             description="Add the job's locate tickets, and the project shows a warning before the last one expires."
           >
-            {isWritable && <Button label="Add a ticket" icon="plus" onPress={openNewTicket} />}
+            {isWritable && <Button label="Add 811 ticket" icon="plus" onPress={openNewTicket} />}
           </EmptyState>
         }
       />

@@ -2,7 +2,7 @@ import type { ClientServices } from "@rodbook/client";
 import type { IconName } from "@rodbook/ui";
 import type { ComponentType } from "react";
 
-export interface TabDefinition {
+interface TabDefinition {
   /** The name of the tab's route directory. */
   name: string;
   label: string;

@@ -1,7 +1,7 @@
 import type { PdfDocument } from "@rodbook/reports";
 
 /** Files in the app's cache, addressed by URI. */
-export interface TemporaryFiles {
+interface TemporaryFiles {
   /** Returns the URI of a new file, which the caller owns. A failure leaves no file. */
   createFile(bytes: Uint8Array): Promise<string>;
   readBase64(uri: string): Promise<string>;

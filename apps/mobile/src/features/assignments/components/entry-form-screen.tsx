@@ -48,7 +48,7 @@ export function EntryFormScreen({
   }
 
   return (
-    <FormScreen title={isNew ? "New entry" : "Edit entry"} form={form} onSaved={handleSaved}>
+    <FormScreen title={isNew ? "New Time Entry" : "Time Entry"} form={form} onSaved={handleSaved}>
       <SegmentedControl
         label="Type"
         choices={listChoices(TIME_ENTRY_TYPE_LABELS)}

@@ -1,7 +1,8 @@
+import type { ProjectSummary } from "@rodbook/client/projects";
 import { matchesSearchQuery } from "@rodbook/domain";
-import { Card, Field, Icon, ListRow, RowGroup, SearchInput, Sheet, Text } from "@rodbook/ui";
+import { Card, Chip, Field, Icon, ListRow, RowGroup, SearchInput, Sheet, Text } from "@rodbook/ui";
 import { useState, type ReactNode } from "react";
-import { Keyboard, Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { useProjects } from "../../projects/use-projects";
 import { describeProject } from "../describe-entry";
@@ -18,11 +19,14 @@ interface ProjectFieldProps {
   onChange: (projectId: string | null) => void;
 }
 
+/** Returns the projects that can take new hours, most recently active first. */
+function useAssignedProjects(): ProjectSummary[] {
+  return useProjects({ isActivityShown: false }).filter(({ role }) => role !== "unassigned");
+}
+
 function ProjectChoices({ projectId, onChange }: ProjectFieldProps): ReactNode {
   const [query, setQuery] = useState("");
-  const projects = useProjects({ isActivityShown: false }).filter(
-    ({ role }) => role !== "unassigned",
-  );
+  const projects = useAssignedProjects();
   const matchingProjects = projects.filter(({ name, jobNumber }) =>
     matchesSearchQuery([name, jobNumber].join(" "), query),
   );
@@ -63,13 +67,9 @@ function ProjectChoices({ projectId, onChange }: ProjectFieldProps): ReactNode {
 
 export function ProjectField({ projectId, onChange }: ProjectFieldProps): ReactNode {
   const project = useEntryProject(projectId);
+  const latestProject = useAssignedProjects().at(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const projectLabel = project ? describeProject(project) : NO_PROJECT_LABEL;
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
 
   function handleChange(selectedProjectId: string | null): void {
     setIsSheetOpen(false);
@@ -83,13 +83,22 @@ export function ProjectField({ projectId, onChange }: ProjectFieldProps): ReactN
           <Pressable
             role="button"
             aria-label={`Project, ${projectLabel}`}
-            onPress={openSheet}
+            onPress={() => setIsSheetOpen(true)}
             className="min-h-14 flex-row items-center gap-3 px-4 py-2 active:bg-accent"
           >
             <Text className="flex-1">{projectLabel}</Text>
             <Icon name="chevron-down" color="muted-foreground" />
           </Pressable>
         </Card>
+        {projectId === null && latestProject && (
+          <View className="flex-row">
+            <Chip
+              role="button"
+              label={latestProject.name}
+              onPress={() => onChange(latestProject.id)}
+            />
+          </View>
+        )}
       </Field>
       {isSheetOpen && (
         <Sheet title="Choose a project" onClose={() => setIsSheetOpen(false)}>

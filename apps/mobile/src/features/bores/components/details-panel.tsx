@@ -12,16 +12,16 @@ export function DetailsPanel({ boreLog, project }: BoreWithProject): ReactNode {
   const isReadOnly = project.role === "unassigned";
   return (
     <ScrollScreen>
-      <BoreSummary boreLog={boreLog} project={project} />
-      {!isReadOnly && (
-        <HistoryButton entity="boreLog" recordId={boreLog.id} unit={project.depthUnit} />
-      )}
-      {!isReadOnly && <AutomaticGpsSwitch boreLogId={boreLog.id} />}
       <RecordPhotos
         parent={{ projectId: project.id, parentType: "bore", parentId: boreLog.id }}
         isReadOnly={isReadOnly}
       />
+      <BoreSummary boreLog={boreLog} project={project} />
+      {!isReadOnly && <AutomaticGpsSwitch boreLogId={boreLog.id} />}
       <SignOffSection boreLog={boreLog} project={project} />
+      {!isReadOnly && (
+        <HistoryButton entity="boreLog" recordId={boreLog.id} unit={project.depthUnit} />
+      )}
     </ScrollScreen>
   );
 }

@@ -55,7 +55,7 @@ export function CrossingFields({ control, utilities, unit }: CrossingFieldsProps
           control={control}
           name="potholed"
           label="Potholed here"
-          hint="Until then, it reads unverified."
+          hint="If not, the crossing is marked unverified."
         />
       </RowGroup>
     </>

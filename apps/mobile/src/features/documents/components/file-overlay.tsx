@@ -1,12 +1,12 @@
 import { FileRepository, splitFileName } from "@rodbook/client/documents";
 import type { ReactNode } from "react";
 
+import { NameSheet } from "../../../forms/name-sheet";
 import { useRepository } from "../../../state/account-context";
 import type { FileActions } from "../use-file-actions";
 import { FileMenu } from "./file-menu";
 import { FilePreview } from "./file-preview";
 import { MoveFileSheet } from "./move-file-sheet";
-import { NameSheet } from "./name-sheet";
 
 /** The open menu, sheet or preview of a list's selected file. */
 export function FileOverlay({ actions }: { actions: FileActions }): ReactNode {
@@ -24,7 +24,7 @@ export function FileOverlay({ actions }: { actions: FileActions }): ReactNode {
       return (
         <NameSheet
           title="Rename file"
-          submitLabel="Save name"
+          saveLabel="Save name"
           draftKey={`fileItem:${file.id}`}
           {...splitFileName(file.name)}
           onSave={(name) => fileRepository.renameFile(file, name)}

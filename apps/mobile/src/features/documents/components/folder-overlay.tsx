@@ -2,12 +2,12 @@ import { FolderRepository, type FolderNode } from "@rodbook/client/documents";
 import { ConfirmSheet } from "@rodbook/ui";
 import type { ReactNode } from "react";
 
+import { NameSheet } from "../../../forms/name-sheet";
 import { useRepository } from "../../../state/account-context";
 import { useLocalQuery } from "../../../state/use-local-query";
 import { useLocalWrite } from "../../../state/use-local-write";
 import { describeFolderDeletion } from "../describe-documents";
 import { MenuSheet } from "./menu-sheet";
-import { NameSheet } from "./name-sheet";
 
 export interface FolderSelection {
   kind: "menu" | "rename" | "delete";
@@ -57,7 +57,7 @@ export function FolderOverlay({ kind, folder, onSelect }: FolderOverlayProps): R
       return (
         <NameSheet
           title="Rename folder"
-          submitLabel="Save name"
+          saveLabel="Save name"
           draftKey={`folder:${folder.id}`}
           stem={folder.name}
           onSave={(name) => folderRepository.renameFolder(folder.id, name)}

@@ -15,7 +15,7 @@ export function DeletedRecordList({
 }: DeletedRecordListProps): ReactNode {
   return (
     <>
-      <ScreenHeader title="Recently deleted" />
+      <ScreenHeader title="Recently Deleted" />
       <ListScreen
         items={records}
         renderItem={({ id }) => <DeletedRecordRow recordId={id} />}

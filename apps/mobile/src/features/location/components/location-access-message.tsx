@@ -31,7 +31,7 @@ export function LocationAccessMessage({ access }: { access: LocationAccess | nul
     <Message tone="warning" icon="map-marker-off-outline" text={ACCESS_MESSAGES[access]}>
       <Button
         variant="plain"
-        label="Open settings"
+        label="Open Settings"
         onPress={() => locationProvider.openSettings(access).catch(reportSettingsError)}
       />
       {access === "undetermined" && (

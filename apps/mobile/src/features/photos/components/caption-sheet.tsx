@@ -1,9 +1,8 @@
-import { Button, Sheet } from "@rodbook/ui";
 import type { ReactNode } from "react";
 import { z } from "zod";
 
 import { notesFieldSchema } from "../../../forms/field-schemas";
-import { RestoredDraftMessage } from "../../../forms/restored-draft-message";
+import { FormSheet } from "../../../forms/form-sheet";
 import { TextField } from "../../../forms/text-field";
 import { useDraftForm } from "../../../forms/use-draft-form";
 import type { DisplayedPhoto, PhotoEditor } from "../photo-editor";
@@ -27,15 +26,9 @@ export function CaptionSheet({ title, photo, editor, onClose }: CaptionSheetProp
     },
   });
 
-  async function handleSave(): Promise<void> {
-    if (await form.saveForm()) onClose();
-  }
-
   return (
-    <Sheet title={title} onClose={onClose}>
-      <RestoredDraftMessage form={form} onDiscarded={onClose} />
+    <FormSheet title={title} form={form} saveLabel="Save caption" onClose={onClose}>
       <TextField control={form.control} name="caption" label="Caption" multiline />
-      <Button label="Save caption" onPress={handleSave} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,18 +16,26 @@ export function PhotoDetails({ photo }: { photo: DisplayedPhoto }): ReactNode {
   return (
     <ScrollView className="max-h-48" style={{ flexGrow: 0 }} alwaysBounceVertical={false}>
       <View className="gap-0.5 px-4 pt-3">
-        {caption !== "" && <Text variant="heading">{caption}</Text>}
+        {caption !== "" && (
+          <Text isDense variant="heading">
+            {caption}
+          </Text>
+        )}
         <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-          <Text color="muted-foreground">{formatTimestamp(takenAt)}</Text>
+          <Text isDense color="muted-foreground">
+            {formatTimestamp(takenAt)}
+          </Text>
           <View className="flex-row items-center gap-1.5">
             <Icon name={icon} color={color} size={20} />
-            <Text variant="strong" color={color} className="shrink">
+            <Text isDense variant="strong" color={color} className="shrink">
               {fraction === null ? label : `${transferLabel} ${Math.round(fraction * 100)}%`}
             </Text>
           </View>
         </View>
         {lat !== null && lng !== null && (
-          <Text color="muted-foreground">{formatCoordinatePair({ lat, lng })}</Text>
+          <Text isDense color="muted-foreground">
+            {formatCoordinatePair({ lat, lng })}
+          </Text>
         )}
       </View>
     </ScrollView>

@@ -2,14 +2,12 @@ import { IconButton } from "@rodbook/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import type { BoreWithProject } from "../../bores/use-bore-logs";
-
-export function BoreReportButton({ boreLog }: BoreWithProject): ReactNode {
+export function BoreReportButton({ boreLogId }: { boreLogId: string }): ReactNode {
   return (
     <IconButton
       icon="file-export-outline"
       label="Sign and send"
-      onPress={() => router.navigate(`/bores/${boreLog.id}/report`)}
+      onPress={() => router.navigate(`/bores/${boreLogId}/report`)}
     />
   );
 }

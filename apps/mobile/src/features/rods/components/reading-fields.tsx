@@ -80,7 +80,7 @@ export function ReadingFields(props: ReadingFieldsProps): ReactNode {
           aria-live="polite"
           variant="strong"
           color="destructive"
-          className={error.quantity === "pitch" ? "text-right" : ""}
+          className={`text-sm ${error.quantity === "pitch" ? "text-right" : ""}`}
         >
           {error.message}
         </DenseText>

@@ -1,9 +1,10 @@
 import { RodRepository } from "@rodbook/client/bores";
 import { getLabel, GROUND_TYPE_LABELS, type AnalyzedRod, type DepthUnit } from "@rodbook/domain";
-import { Button, listChoices, Message, Sheet } from "@rodbook/ui";
+import { Button, listChoices } from "@rodbook/ui";
 import type { ReactNode } from "react";
 
 import { ChoiceField } from "../../../forms/choice-field";
+import { FormSheet } from "../../../forms/form-sheet";
 import { LengthField } from "../../../forms/length-field";
 import { TextField } from "../../../forms/text-field";
 import { useDraftForm } from "../../../forms/use-draft-form";
@@ -45,26 +46,8 @@ export function RodNoteSheet({
   });
   const { control } = form;
 
-  async function handleSave(): Promise<void> {
-    if (await form.saveForm()) onClose();
-  }
-
-  function handleDiscard(): void {
-    form.discardDraft();
-    onClose();
-  }
-
   return (
-    <Sheet
-      title={`Rod ${rod.number}`}
-      onClose={onClose}
-      footer={<Button label="Save note" isDense onPress={handleSave} />}
-    >
-      {form.isRestored && (
-        <Message icon="history" text="These changes are not saved yet.">
-          <Button variant="plain" label="Discard changes" onPress={handleDiscard} />
-        </Message>
-      )}
+    <FormSheet title={`Rod ${rod.number}`} form={form} saveLabel="Save note" onClose={onClose}>
       <TextField control={control} name="notes" label="Note" multiline />
       <ChoiceField
         control={control}
@@ -96,6 +79,6 @@ export function RodNoteSheet({
         hint="Leave blank for a full rod."
       />
       <Button label="History" icon="history" variant="card" onPress={onOpenHistory} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -57,7 +57,12 @@ export function RodsPanel({
           />
         )}
         {isWritable && !isKeypadOpen && (
-          <Button label="Show keypad" icon="dialpad" onPress={() => keypadStore.setOpen(true)} />
+          <Button
+            label="Show keypad"
+            icon="dialpad"
+            isDense
+            onPress={() => keypadStore.setOpen(true)}
+          />
         )}
       </View>
       {isKeypadOpen && (

@@ -21,7 +21,7 @@ interface SignaturePadProps {
   onAddStroke: (stroke: Stroke) => void;
 }
 
-function toPadPoint({ x, y }: Point, viewWidth: number): StrokePoint {
+function convertToPadPoint({ x, y }: Point, viewWidth: number): StrokePoint {
   const scale = PAD_SIZE.width / viewWidth;
   return [clampValue(x * scale, 0, PAD_SIZE.width), clampValue(y * scale, 0, PAD_SIZE.height)];
 }
@@ -58,7 +58,7 @@ export function SignaturePad({ strokes, onAddStroke }: SignaturePadProps): React
   }
 
   function addPoint(point: Point): void {
-    updateStroke([...strokeRef.current, toPadPoint(point, viewWidth)]);
+    updateStroke([...strokeRef.current, convertToPadPoint(point, viewWidth)]);
   }
 
   function finishStroke(): void {

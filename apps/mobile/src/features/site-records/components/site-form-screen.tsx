@@ -1,9 +1,8 @@
 import type { SiteEntity } from "@rodbook/client/site-records";
-import { Button, Message } from "@rodbook/ui";
-import { router } from "expo-router";
+import { Message } from "@rodbook/ui";
 import { use, type ReactNode } from "react";
 
-import { ErrorBanner } from "../../../forms/error-banner";
+import { FormDeleteButton } from "../../../forms/form-delete-button";
 import { FormScreen } from "../../../forms/form-screen";
 import { HistorySlotContext } from "../history-slot-context";
 import type { SiteRecordForm, SiteRecordFormProps } from "../use-site-record-form";
@@ -27,26 +26,18 @@ export function SiteFormScreen<E extends SiteEntity, Values extends object, Outp
   const deleteRecord = useDeleteSiteRecord(kind);
   const historyButton = use(HistorySlotContext);
 
-  function handleDelete(recordId: string): void {
-    if (form.isFinished() || !deleteRecord(recordId)) return;
-    form.discardDraft();
-    router.back();
-  }
-
   return (
-    <FormScreen title={kind.formTitle} form={form} banner={<ErrorBanner control={form.control} />}>
+    <FormScreen title={kind.formTitle} form={form}>
       {record?.deleted && (
         <Message tone="warning" text={`This ${kind.noun} was deleted. Saving brings it back.`} />
       )}
       {children}
       {historyButton}
       {record && !record.deleted && (
-        <Button
+        <FormDeleteButton
           label={`Delete ${kind.noun}`}
-          icon="trash-can-outline"
-          variant="destructive"
-          className="mt-4"
-          onPress={() => handleDelete(record.id)}
+          form={form}
+          onDelete={() => deleteRecord(record.id)}
         />
       )}
     </FormScreen>

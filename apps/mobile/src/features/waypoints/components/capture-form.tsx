@@ -9,11 +9,10 @@ import { useDraftForm } from "../../../forms/use-draft-form";
 import type { LocationFix } from "../../../platform/location/location-services";
 import { useRepository } from "../../../state/account-context";
 import { useServices } from "../../../state/app-context";
+import { isDoubleTap } from "../../../state/double-tap";
 import { useCaptureFix } from "../../location/use-capture-fix";
 import type { LiveLocation } from "../../location/use-live-location";
 import { createWaypointDetailsSchema, getDefaultWaypointDetails } from "../waypoint-form";
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface CaptureFormProps {
   boreLogId: string;
@@ -51,7 +50,7 @@ export function CaptureForm({
 
   async function handleCapture(): Promise<void> {
     const timeMs = services.getDeviceTimeMs();
-    if (Math.abs(timeMs - lastCaptureTimeMs) < DOUBLE_TAP_INTERVAL_MS) return;
+    if (isDoubleTap(lastCaptureTimeMs, timeMs)) return;
     capturedFixRef.current = captureFix();
     if (capturedFixRef.current && (await saveForm())) {
       services.playHaptic("success");

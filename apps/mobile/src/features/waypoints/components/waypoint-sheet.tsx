@@ -1,9 +1,10 @@
 import { WaypointRepository } from "@rodbook/client/waypoints";
 import type { NumberedRod, NumberedWaypoint } from "@rodbook/domain";
-import { Button, Message, Sheet } from "@rodbook/ui";
+import { Button } from "@rodbook/ui";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 
+import { FormSheet } from "../../../forms/form-sheet";
 import { TextField } from "../../../forms/text-field";
 import { useDraftForm } from "../../../forms/use-draft-form";
 import { useRepository } from "../../../state/account-context";
@@ -50,26 +51,19 @@ export function WaypointSheet({
   });
   const { control } = form;
 
-  async function handleSave(): Promise<void> {
-    if (await form.saveForm()) onClose();
-  }
-
-  function handleDiscard(): void {
+  function handleDelete(): void {
+    if (!waypoint || !deleteWaypoint(waypoint)) return;
     form.discardDraft();
     onClose();
   }
 
-  function handleDelete(): void {
-    if (waypoint && deleteWaypoint(waypoint)) handleDiscard();
-  }
-
   return (
-    <Sheet title={waypoint ? `Point ${waypoint.seq}` : "New point"} onClose={onClose}>
-      {form.isRestored && (
-        <Message icon="history" text="These changes are not saved yet.">
-          <Button variant="plain" label="Discard changes" onPress={handleDiscard} />
-        </Message>
-      )}
+    <FormSheet
+      title={waypoint ? `Point ${waypoint.seq}` : "New point"}
+      form={form}
+      saveLabel="Save point"
+      onClose={onClose}
+    >
       <Controller
         control={control}
         name="coordinates"
@@ -90,8 +84,14 @@ export function WaypointSheet({
         placeholder="Optional"
         keyboardType="number-pad"
       />
-      <Button label="Save point" onPress={handleSave} />
-      {waypoint && <Button label="Delete point" variant="destructive" onPress={handleDelete} />}
-    </Sheet>
+      {waypoint && (
+        <Button
+          label="Delete point"
+          icon="trash-can-outline"
+          variant="destructive"
+          onPress={handleDelete}
+        />
+      )}
+    </FormSheet>
   );
 }

@@ -1,14 +1,13 @@
-import { Button, Sheet } from "@rodbook/ui";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 
-import { RestoredDraftMessage } from "../../../forms/restored-draft-message";
-import { TextField } from "../../../forms/text-field";
-import { useDraftForm } from "../../../forms/use-draft-form";
-import { createNameSchema } from "../name-schema";
+import { FormSheet, submitSheetForm } from "./form-sheet";
+import { createNameSchema } from "./name-schema";
+import { TextField } from "./text-field";
+import { useDraftForm } from "./use-draft-form";
 
 interface NameSheetProps {
   title: string;
-  submitLabel: string;
+  saveLabel: string;
   draftKey: string;
   /** The initial text. */
   stem?: string;
@@ -20,7 +19,7 @@ interface NameSheetProps {
 
 export function NameSheet({
   title,
-  submitLabel,
+  saveLabel,
   draftKey,
   stem = "",
   extension = "",
@@ -35,26 +34,26 @@ export function NameSheet({
       if (name !== undefined) onSave(name);
     },
   });
-
-  async function handleSave(): Promise<void> {
-    if (await form.saveForm()) onClose();
-  }
+  const initialFocusRef = useRef({ focus: () => form.setFocus("name") });
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <RestoredDraftMessage form={form} onDiscarded={onClose} />
+    <FormSheet
+      title={title}
+      form={form}
+      saveLabel={saveLabel}
+      initialFocusRef={initialFocusRef}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="name"
         label="Name"
         suffix={extension}
-        autoFocus
         selectTextOnFocus
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={handleSave}
+        onSubmitEditing={() => submitSheetForm(form, onClose)}
       />
-      <Button label={submitLabel} onPress={handleSave} />
-    </Sheet>
+    </FormSheet>
   );
 }
