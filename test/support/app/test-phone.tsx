@@ -14,7 +14,10 @@ import { createTestDocumentServices } from "./document-services";
 import { createTestLinkServices } from "./link-services";
 import { createTestReportServices } from "./report-services";
 
-const ROUTES_DIRECTORY = join(dirname(require.resolve("@rodbook/mobile/package.json")), "app");
+export const ROUTES_DIRECTORY = join(
+  dirname(require.resolve("@rodbook/mobile/package.json")),
+  "app",
+);
 
 /** A `TestDevice` that also runs the app's real routes, against the real test server by default. */
 export class TestPhone extends TestDevice {
