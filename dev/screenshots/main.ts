@@ -13,6 +13,8 @@ import type { Scene } from "./scene";
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LAYOUT_DELAY_MS = 500;
+/** A scene mostly waits for layout and the server, so several run at once. */
+const WORKER_COUNT = 3;
 
 const VARIANTS = [
   { name: "light", viewport: REGULAR_VIEWPORT, colorScheme: "light" },
@@ -72,11 +74,16 @@ async function captureScenes(): Promise<void> {
   const scenes = await listScenes();
   const browser = await launchChromium();
   const preview = await startPreviewServer();
-  try {
-    for (const scene of scenes) {
+
+  async function captureQueuedScenes(): Promise<void> {
+    for (let scene = scenes.shift(); scene; scene = scenes.shift()) {
       await preview.clearSignInAttempts();
       await captureScene(browser, preview.url, scene);
     }
+  }
+
+  try {
+    await Promise.all(Array.from({ length: WORKER_COUNT }, captureQueuedScenes));
   } finally {
     await browser.close();
     await preview.stop();

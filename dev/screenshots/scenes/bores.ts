@@ -7,7 +7,7 @@ const OPEN_BORE = [/^Maple Street/, /^Bores/, /^HH-3 to HH-4/];
 
 /** Makes the server reject the next rod, by raising its depth past the limit on the way. */
 async function logRejectedRod(phone: PreviewPage): Promise<void> {
-  await phone.page.route("**/sync/push", (route) => {
+  await phone.page.route(/\/sync\/push/, (route) => {
     const body = gunzipSync(route.request().postDataBuffer() ?? "").toString();
     return route.continue({ postData: gzipSync(body.replace(/"depthIn":\d+/, '"depthIn":1201')) });
   });
@@ -51,6 +51,10 @@ export default [
       await phone.pressDeviceControl("Airplane mode");
       await phone.pressControls(/^Northgate/, "Add bore");
     },
+  },
+  {
+    name: "bore-rename",
+    prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "Rename bore"),
   },
   { name: "bore-details", prepareScreen: (phone) => phone.pressControls(...OPEN_BORE, "Details") },
   {

@@ -1,18 +1,6 @@
-import type { PreviewPage } from "../../preview-page";
 import { DEV_USERS } from "../../seed/logins";
+import { createOfflineProject } from "../offline-project";
 import type { Scene } from "../scene";
-
-const LONG_PROJECT_NAME =
-  "Northwest Industrial Parkway and Old Highway 141 Feeder Relocation, Segment 12";
-
-/** Turns airplane mode on first, so that the project does not reach other scenes. */
-async function createOfflineProject(phone: PreviewPage): Promise<void> {
-  await phone.pressDeviceControl("Airplane mode");
-  await phone.pressControls("New project");
-  await phone.fillField("Project name", LONG_PROJECT_NAME);
-  await phone.pressControls("Create");
-  await phone.waitForText("Bores");
-}
 
 export default [
   {
@@ -40,7 +28,7 @@ export default [
   },
   { name: "project-new", prepareScreen: (phone) => phone.pressControls("New project", "Create") },
   { name: "project-home", prepareScreen: (phone) => phone.pressControls(/^Maple Street/) },
-  { name: "project-home-long-name", prepareScreen: createOfflineProject },
+  { name: "project-home-empty", prepareScreen: createOfflineProject },
   {
     name: "project-settings",
     prepareScreen: (phone) => phone.pressControls(/^Maple Street/, "Project settings"),
@@ -54,6 +42,18 @@ export default [
     name: "project-delete",
     prepareScreen: (phone) =>
       phone.pressControls(/^Maple Street/, "Project settings", "Delete project"),
+  },
+  {
+    name: "projects-deleted",
+    prepareScreen: async (phone) => {
+      await createOfflineProject(phone);
+      await phone.pressControls(
+        "Project settings",
+        "Delete project",
+        "Delete for everyone",
+        "Recently deleted projects",
+      );
+    },
   },
   { name: "settings", prepareScreen: (phone) => phone.pressControls(/^Settings tab/) },
   {

@@ -58,6 +58,10 @@ export default [
     prepareScreen: (phone) => phone.pressControls(/^County Road/, /^811 Tickets/),
   },
   {
+    name: "ticket-new",
+    prepareScreen: (phone) => phone.pressControls(/^Maple Street/, "Add new ticket", "Save"),
+  },
+  {
     name: "ticket-edit",
     prepareScreen: (phone) => phone.pressControls(/^County Road/, /^811 Tickets/, /^270020458/),
   },

@@ -52,7 +52,7 @@ export default [
       await phone.waitForText("Maple Street Fiber");
       await phone.pressDeviceControl("Airplane mode");
       await openLink(phone, UNKNOWN_LINK);
-      await phone.waitForText("Retry");
+      await phone.waitForText("Try again");
     },
   },
 ] satisfies Scene[];

@@ -50,8 +50,11 @@ export default [
   createScene("tie-in-edit-location", /^Tie-ins/, /^Cabinet feed,/, "Edit location"),
   createScene("vault-list", /^Vaults/),
   createScene("vault-new", "Add vault inspection"),
+  createScene("vault-form", /^Vaults/, /^HH-/),
+  createScene("traffic-plan-new", "Add traffic control plan"),
   createScene("traffic-plan-list", /^Traffic Control/),
   createScene("traffic-plan-form", /^Traffic Control/, /^Flagging,/),
+  createScene("restoration-new", "Add restoration"),
   createScene("restoration-list", /^Restorations/),
   createScene("restoration-form", /^Restorations/, /^Asphalt,/),
   {
