@@ -74,7 +74,13 @@ export function Button({
       className={getButtonClasses({ variant, class: className })}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} size={22} />}
-      <Text variant="heading" color={color} isDense={isDense} className="shrink text-center">
+      <Text
+        variant="heading"
+        color={color}
+        isDense={isDense}
+        numberOfLines={3}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </BaseButton>

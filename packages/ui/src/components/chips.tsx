@@ -32,7 +32,7 @@ export function Chip({ label, role, isSelected, colorHex, onPress }: ChipProps):
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-3xl border-2 px-3.5 active:opacity-70 ${stateClasses}`}
+      className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-3xl border-2 px-3.5 py-1.5 active:opacity-70 ${stateClasses}`}
     >
       {colorHex ? <ColorDot colorHex={colorHex} /> : null}
       {role === "checkbox" && isSelected && <Icon name="check" color="primary" size={18} />}
