@@ -120,7 +120,8 @@ export function checkConflictNotices(input: CheckInput): void {
       (version) =>
         (model.findSave(version) ?? version.payload).updatedAt !== version.payload.updatedAt,
     );
-    if (hasReplacedTimestamp || history[0].entity === "signOff") continue;
+    // The markers of these two entities are in fields that the app cannot restore.
+    if (hasReplacedTimestamp || ["signOff", "crossing"].includes(history[0].entity)) continue;
 
     const markers = history.map(getMarker);
     const includesSave = (marker) => model.isDescendant(marker, save.marker);
@@ -130,9 +131,9 @@ export function checkConflictNotices(input: CheckInput): void {
     const isListed = findReplica(replicas, save).conflicts.some(
       (conflict) => getMarker(conflict) === save.marker,
     );
-    // A delete that lost to another delete leaves nothing to restore.
+    // A deleted version that lost to another deleted one leaves nothing to restore.
     const isResolved =
-      save.fields.deleted === true &&
+      versions.some((version) => getMarker(version) === save.marker && version.payload.deleted) &&
       history.some(
         (version) => version.payload.deleted && version.payload.updatedAt > save.updatedAt,
       );

@@ -143,7 +143,9 @@ export function checkMediaBytes(input: CheckInput): void {
     for (const replica of replicas) {
       const bytes = replica.readMediaBytes(id);
       const isVisible = model.createVisibilityFilter(replica.userId, records)(record);
-      if (!bytes && !(serverBytes && isShown && isVisible)) continue;
+      // A rejected change can move a file into a project whose files the device does not download.
+      const isRejected = replica.unsentChanges.some(({ recordId }) => recordId === id);
+      if (!bytes && (isRejected || !(serverBytes && isShown && isVisible))) continue;
       assert(
         bytes && source.bytes.equals(bytes),
         `${describeReplica(replica)} lacks the bytes of ${describeRecord(record)}`,
