@@ -12,7 +12,7 @@ export async function processInChunks<Item>(
 ): Promise<void> {
   let startIndex = 0;
   while (startIndex < items.length) {
-    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (items.length > CHUNK_SIZE) await new Promise((resolve) => setTimeout(resolve, 0));
     const deadlineMs = performance.now() + TRANSACTION_BUDGET_MS;
     database.runInTransaction(() => {
       do {
