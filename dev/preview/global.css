@@ -23,3 +23,17 @@
 #root :is(input, textarea, [role="dialog"]) {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#root div:has(> input[role="switch"]) > div:nth-child(2) {
+  background-color: white !important;
+}
+
+/* A native header truncates its title before its buttons; the web one reserves room for one only. */
+#root div:has(> h1[dir]:only-child):has(+ div [role="button"]) {
+  flex-shrink: 1;
+}
+
+#root div:has(> h1[dir]:only-child) + div:has([role="button"]) {
+  min-width: fit-content;
+}
