@@ -161,7 +161,7 @@ test("the totals count the potholed utilities", async () => {
   createGasLine(device, projectId, { potholed: true });
   createGasLine(device, projectId);
 
-  expect(getTotals()).toMatchObject({ potholedCount: 1, potholeSiteCount: 2 });
+  expect(getTotals()).toMatchObject({ potholedCount: 1, utilityCount: 2 });
 });
 
 describe("a crossing's pothole", () => {
@@ -176,7 +176,7 @@ describe("a crossing's pothole", () => {
   test("counts in the totals", async () => {
     const { getTotals } = await createPotholedCrossing();
 
-    expect(getTotals()).toMatchObject({ potholedCount: 1, potholeSiteCount: 1 });
+    expect(getTotals()).toMatchObject({ potholedCount: 1, utilityCount: 1 });
   });
 
   test("does not count once its bore is deleted", async () => {

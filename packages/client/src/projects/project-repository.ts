@@ -33,7 +33,8 @@ export interface ProjectSummary extends ProjectWithRole {
 export interface ProjectTotals {
   drilledFt: number;
   todayDrilledFt: number;
-  potholeSiteCount: number;
+  utilityCount: number;
+  /** The utilities that are marked as potholed, themselves or at a crossing. */
   potholedCount: number;
 }
 
@@ -92,10 +93,11 @@ export class ProjectRepository extends Repository {
     );
     const utilities = records.listByProject("utility", project.id);
     const sites = listPotholeSites(utilities, listCountedCrossings(records, project.id));
+    const potholes = sites.filter(({ potholedAt }) => potholedAt !== null);
     return {
       ...footage,
-      potholeSiteCount: sites.length,
-      potholedCount: sites.filter(({ potholedAt }) => potholedAt !== null).length,
+      utilityCount: utilities.length,
+      potholedCount: new Set(potholes.map(({ utilityId }) => utilityId)).size,
     };
   }
 

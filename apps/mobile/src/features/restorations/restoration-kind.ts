@@ -31,5 +31,4 @@ export const RESTORATION_KIND: SiteRecordKind<"restoration"> = {
     ],
     badges: [{ label: getLabel(RESTORATION_STATUS_LABELS, status), tone: STATUS_TONES[status] }],
   }),
-  outstanding: { label: "pending", isOutstanding: ({ status }) => status === "pending" },
 };

@@ -27,8 +27,6 @@ export interface SiteRecordKind<E extends SiteEntity> {
   emptyTitle: string;
   emptyDescription: string;
   summarizeRecord(record: SiteRecord<E>, unit: DepthUnit): SiteRecordSummary;
-  /** The records that Project Home counts under the title, as in "1 pending". */
-  outstanding?: { label: string; isOutstanding(record: SiteRecord<E>): boolean };
 }
 
 export function getNewRecordRoute<E extends SiteEntity>(

@@ -38,5 +38,4 @@ export const UTILITY_KIND: SiteRecordKind<"utility"> = {
   emptyTitle: "No utilities yet",
   emptyDescription: "Record each buried line near the bore, with its depth and photos.",
   summarizeRecord: summarizeUtility,
-  outstanding: { label: "not potholed", isOutstanding: ({ potholed }) => !potholed },
 };

@@ -14,27 +14,27 @@ import { VAULT_KIND } from "../../vaults/vault-kind";
 import { getNewRecordRoute, type SiteRecordKind } from "../site-record-kind";
 import { useSiteRecords } from "../use-site-records";
 
+function describeCount(count: number, label: string): string | null {
+  return count > 0 ? `${formatNumber(count)} ${label}` : null;
+}
+
 function SiteSectionRow<E extends SiteEntity>({
   kind,
   project,
+  description,
 }: {
   kind: SiteRecordKind<E>;
   project: ProjectWithRole;
+  description?: string | null;
 }): ReactNode {
-  const { outstanding } = kind;
   const records = useSiteRecords(kind.entity, project.id);
-  const outstandingCount = outstanding ? records.filter(outstanding.isOutstanding).length : 0;
   return (
     <SectionRow
       project={project}
       icon={kind.icon}
       title={kind.listTitle}
       count={records.length}
-      description={
-        outstanding && outstandingCount > 0
-          ? `${formatNumber(outstandingCount)} ${outstanding.label}`
-          : null
-      }
+      description={description}
       addLabel={`Add ${kind.noun}`}
       onOpen={() => router.navigate(`/projects/${project.id}/${kind.routeSegment}`)}
       onAdd={() => router.navigate(getNewRecordRoute(kind, project.id))}
@@ -43,9 +43,17 @@ function SiteSectionRow<E extends SiteEntity>({
 }
 
 export function SiteSectionRows({ project }: { project: ProjectWithRole }): ReactNode {
+  const { utilityCount, potholedCount } = useProjectTotals(project);
+  const pendingCount = useSiteRecords("restoration", project.id).filter(
+    ({ status }) => status === "pending",
+  ).length;
   return (
     <>
-      <SiteSectionRow kind={UTILITY_KIND} project={project} />
+      <SiteSectionRow
+        kind={UTILITY_KIND}
+        project={project}
+        description={describeCount(utilityCount - potholedCount, "not potholed")}
+      />
       <Divider />
       <SiteSectionRow kind={TIE_IN_KIND} project={project} />
       <Divider />
@@ -53,7 +61,11 @@ export function SiteSectionRows({ project }: { project: ProjectWithRole }): Reac
       <Divider />
       <SiteSectionRow kind={TRAFFIC_PLAN_KIND} project={project} />
       <Divider />
-      <SiteSectionRow kind={RESTORATION_KIND} project={project} />
+      <SiteSectionRow
+        kind={RESTORATION_KIND}
+        project={project}
+        description={describeCount(pendingCount, "pending")}
+      />
     </>
   );
 }
