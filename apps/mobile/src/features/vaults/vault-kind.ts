@@ -25,5 +25,4 @@ export const VAULT_KIND: SiteRecordKind<"vaultInspection"> = {
       { label: getLabel(VAULT_CONDITION_LABELS, condition), tone: CONDITION_TONES[condition] },
     ],
   }),
-  outstanding: { label: "damaged", isOutstanding: ({ condition }) => condition === "damaged" },
 };

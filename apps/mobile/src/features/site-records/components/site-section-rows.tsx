@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { SectionRow } from "../../projects/components/section-row";
+import { useProjectTotals } from "../../projects/use-project-totals";
 import { RESTORATION_KIND } from "../../restorations/restoration-kind";
 import { TIE_IN_KIND } from "../../tie-ins/tie-in-kind";
 import { TRAFFIC_PLAN_KIND } from "../../traffic-plans/traffic-plan-kind";
@@ -44,6 +45,9 @@ function SiteSectionRow<E extends SiteEntity>({
 
 export function SiteSectionRows({ project }: { project: ProjectWithRole }): ReactNode {
   const { utilityCount, potholedCount } = useProjectTotals(project);
+  const damagedCount = useSiteRecords("vaultInspection", project.id).filter(
+    ({ condition }) => condition === "damaged",
+  ).length;
   const pendingCount = useSiteRecords("restoration", project.id).filter(
     ({ status }) => status === "pending",
   ).length;
@@ -57,7 +61,11 @@ export function SiteSectionRows({ project }: { project: ProjectWithRole }): Reac
       <Divider />
       <SiteSectionRow kind={TIE_IN_KIND} project={project} />
       <Divider />
-      <SiteSectionRow kind={VAULT_KIND} project={project} />
+      <SiteSectionRow
+        kind={VAULT_KIND}
+        project={project}
+        description={describeCount(damagedCount, "damaged")}
+      />
       <Divider />
       <SiteSectionRow kind={TRAFFIC_PLAN_KIND} project={project} />
       <Divider />
