@@ -46,6 +46,8 @@ export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     "/sync/pull",
     {
+      // The policy applies to documents only, and its header would be a quarter of each idle poll.
+      helmet: { contentSecurityPolicy: false },
       schema: {
         summary: "Read the records that changed after a cursor",
         querystring: pullQuerySchema,
