@@ -1,9 +1,18 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Card } from "./card";
 import { useScrollBottomInset } from "./use-scroll-bottom-inset";
+
+const KEYBOARD_PROPS = {
+  keyboardShouldPersistTaps: "handled",
+  keyboardDismissMode: "on-drag",
+} as const;
+const SCROLL_PROPS = Platform.select({
+  ios: { ...KEYBOARD_PROPS, contentInsetAdjustmentBehavior: "automatic" } as const,
+  android: KEYBOARD_PROPS,
+});
 
 interface ListScreenProps<Item> {
   items: readonly Item[];
@@ -40,9 +49,8 @@ export function ListScreen<Item extends { id: string }>({
       ListEmptyComponent={emptyState}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
-      contentInsetAdjustmentBehavior="automatic"
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+
+      {...SCROLL_PROPS}
     />
   );
 }
