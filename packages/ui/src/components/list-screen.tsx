@@ -9,8 +9,10 @@ const KEYBOARD_PROPS = {
   keyboardShouldPersistTaps: "handled",
   keyboardDismissMode: "on-drag",
 } as const;
-const SCROLL_PROPS = Platform.select({
-  ios: { ...KEYBOARD_PROPS, contentInsetAdjustmentBehavior: "automatic" } as const,
+const SCROLL_PROPS = Platform.select<
+  typeof KEYBOARD_PROPS & { contentInsetAdjustmentBehavior?: "automatic" }
+>({
+  ios: { ...KEYBOARD_PROPS, contentInsetAdjustmentBehavior: "automatic" },
   android: KEYBOARD_PROPS,
 });
 
